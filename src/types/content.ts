@@ -98,6 +98,8 @@ export interface GlossaryEntry {
   body: string;
   example?: string;
   advancedNote?: string;
+  /** The owl's closing remark on a tale. */
+  takeaway?: string;
   image: ImageName;
   topicId: string;
   relatedIds: string[];
