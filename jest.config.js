@@ -9,7 +9,7 @@ const ESM_PACKAGES = [
   'lodash-es',
   'uuid',
 ];
-const NODE_TEST_DIRECTORIES = ['scripts', 'server', 'native'].map(
+const NODE_TEST_DIRECTORIES = ['content', 'scripts', 'server', 'native'].map(
   directory => `<rootDir>/__tests__/${directory}`,
 );
 
