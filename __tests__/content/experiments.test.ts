@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { VIDEO_DIRECTORY } from '../../scripts/paths';
 import { EXPERIMENTS, getExperiment } from '../../src/content/experiments';
 import { experimentSchema } from '../../src/content/schemas';
 import { TOPICS } from '../../src/content/topics';
@@ -8,7 +9,6 @@ import {
   findInvalidIds,
   findSchemaErrors,
   hasBundledImage,
-  VIDEO_DIRECTORY,
 } from '../../test/content/contentRules';
 
 describe('EXPERIMENTS', () => {

@@ -1,12 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { openSync } from 'fontkit';
+import { CONTENT_DIRECTORY, FONT_DIRECTORY, PROJECT_DIRECTORY } from '../../scripts/paths';
 import { VIDEO_TIMELINES } from '../../src/content/videoTimelines';
-import {
-  findInvalidIds,
-  getHangulSyllables,
-  PROJECT_DIRECTORY,
-} from '../../test/content/contentRules';
+import { findInvalidIds, getHangulSyllables } from '../../test/content/contentRules';
 
 interface TextEntry {
   /** The source, followed by the dot-separated path of the field. */
@@ -36,8 +33,7 @@ function collectTextEntries(value: unknown, id: string): TextEntry[] {
   return [];
 }
 
-function readTextEntries(relativeDirectory: string): TextEntry[] {
-  const directory = path.join(PROJECT_DIRECTORY, relativeDirectory);
+function readTextEntries(directory: string): TextEntry[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter(file => file.endsWith('.json'))
     .flatMap(file =>
@@ -47,7 +43,7 @@ function readTextEntries(relativeDirectory: string): TextEntry[] {
 
 /** Returns one `<id>: <characters>` line for each entry that `fontFile` cannot render. */
 function findMissingGlyphs(fontFile: string, entries: TextEntry[]): string[] {
-  const font = openSync(path.join(PROJECT_DIRECTORY, 'assets/fonts', fontFile));
+  const font = openSync(path.join(FONT_DIRECTORY, fontFile));
   if ('fonts' in font) {
     throw new Error(`Expected a single font, but ${fontFile} is a collection`);
   }
@@ -62,10 +58,10 @@ function findMissingGlyphs(fontFile: string, entries: TextEntry[]): string[] {
 }
 
 const CONTENT_ENTRIES = [
-  ...readTextEntries('src/content'),
+  ...readTextEntries(CONTENT_DIRECTORY),
   ...VIDEO_TIMELINES.flatMap(timeline => collectTextEntries(timeline, timeline.id)),
 ];
-const LOCALE_ENTRIES = readTextEntries('src/i18n/locales');
+const LOCALE_ENTRIES = readTextEntries(path.join(PROJECT_DIRECTORY, 'src/i18n/locales'));
 const ALL_ENTRIES = [...CONTENT_ENTRIES, ...LOCALE_ENTRIES];
 
 describe('bundled text', () => {

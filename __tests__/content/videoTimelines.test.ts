@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { VIDEO_DIRECTORY } from '../../scripts/paths';
 import { EXPERIMENTS } from '../../src/content/experiments';
 import { LESSON_CHAPTER_COUNT, videoTimelineSchema } from '../../src/content/schemas';
 import { TOPICS } from '../../src/content/topics';
@@ -7,7 +8,6 @@ import {
   findInvalidIds,
   findSchemaErrors,
   getHangulSyllables,
-  VIDEO_DIRECTORY,
 } from '../../test/content/contentRules';
 import { readMp4DurationSec } from '../../test/content/readMp4DurationSec';
 

@@ -1,10 +1,6 @@
 // Each content test checks one rule over all records and expects an empty list of violations.
-import path from 'node:path';
 import type { ZodMiniType } from 'zod/mini';
 import { IMAGE_LOADERS } from '../../assets/images';
-
-export const PROJECT_DIRECTORY = path.resolve(__dirname, '../..');
-export const VIDEO_DIRECTORY = path.join(PROJECT_DIRECTORY, 'media/videos');
 
 interface Identified {
   id: string;
