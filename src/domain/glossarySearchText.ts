@@ -30,16 +30,19 @@ export function createSearchText(source: string): SearchText {
     .replace(IGNORED_CHARACTERS, '')
     .replace(CHEONJIIN_DOTS, '');
 
-  let jamo = '';
-  let initials = '';
+  const jamoGroups = [...text].map(character => disassembleCharacter(character));
   const syllableOffsets: number[] = [];
-  for (const character of text) {
-    const characterJamo = disassembleCharacter(character);
-    syllableOffsets.push(jamo.length);
-    jamo += characterJamo;
-    initials += characterJamo.charAt(0);
+  let offset = 0;
+  for (const group of jamoGroups) {
+    syllableOffsets.push(offset);
+    offset += group.length;
   }
 
-  const hangulSyllableCount = text.match(HANGUL_SYLLABLES)?.length ?? 0;
-  return { text, jamo, syllableOffsets, initials, hangulSyllableCount };
+  return {
+    text,
+    jamo: jamoGroups.join(''),
+    syllableOffsets,
+    initials: jamoGroups.map(group => group.charAt(0)).join(''),
+    hangulSyllableCount: text.match(HANGUL_SYLLABLES)?.length ?? 0,
+  };
 }

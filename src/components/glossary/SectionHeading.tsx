@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII, SPACING } from '../../config/theme';
+import { Typography } from '../common/Typography';
+
+interface SectionHeadingProps {
+  title: string;
+}
+
+/** A list heading with its own fill, which keeps it readable over a scene. */
+export function SectionHeading({ title }: SectionHeadingProps) {
+  return (
+    <View style={styles.heading}>
+      <Typography role="heading" variant="label" color="textInverse">
+        {title}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    alignSelf: 'flex-start',
+    marginTop: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.small,
+    backgroundColor: COLORS.note,
+  },
+});
