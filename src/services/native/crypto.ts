@@ -15,7 +15,7 @@ export function createNativeCrypto(): CryptoService {
     createSha256() {
       const hash = loadQuickCrypto().createHash('sha256');
       return {
-        update: bytes => void hash.update(bytes),
+        update: bytes => hash.update(bytes),
         getHexDigest: () => hash.digest('hex'),
       };
     },

@@ -1,0 +1,82 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../config/theme';
+import { useScreenGeometry } from '../../hooks/useScreenGeometry';
+import type { ImageName } from '../../types/content';
+import { SceneBackground } from './SceneBackground';
+
+export interface ScreenLayoutProps {
+  background: ImageName;
+  topBar?: ReactNode;
+  /**
+   * `scroll` and `fixed` put the children in a centred column inside the safe area.
+   * `bleed` gives them all the space under the top bar, for lists that pad themselves.
+   */
+  layout?: 'scroll' | 'fixed' | 'bleed';
+  /** Stays under the scrolling content. */
+  footer?: ReactNode;
+  /** Drawn over the scene and under everything else, edge to edge. */
+  underlay?: ReactNode;
+  /** Drawn over everything else, edge to edge. */
+  overlay?: ReactNode;
+  /** Hides the bars and removes the margins without remounting the children. */
+  isImmersive?: boolean;
+  hasDarkScene?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
+  children?: ReactNode;
+}
+
+export function Screen(props: ScreenLayoutProps) {
+  const { layout = 'scroll', topBar, footer, isImmersive = false, children } = props;
+  const isFocused = useIsFocused();
+  const { insets, contentWidth } = useScreenGeometry();
+  const column = { width: contentWidth, alignSelf: 'center' } as const;
+  const bottomPadding = Math.max(insets.bottom, SPACING.md);
+  const contentStyle = [
+    styles.content,
+    column,
+    { paddingBottom: footer ? SPACING.md : bottomPadding },
+  ];
+
+  return (
+    <View style={styles.root}>
+      {isFocused && (
+        <StatusBar
+          hidden={isImmersive}
+          barStyle={props.hasDarkScene ? 'light-content' : 'dark-content'}
+        />
+      )}
+      <SceneBackground name={props.background} />
+      {props.underlay}
+      {!isImmersive && (
+        <View style={[styles.topBar, column, { marginTop: insets.top }]}>{topBar}</View>
+      )}
+      {layout === 'scroll' && (
+        <ScrollView
+          ref={props.scrollViewRef}
+          scrollEnabled={!isImmersive}
+          showsVerticalScrollIndicator={false}
+          contentContainerStyle={isImmersive ? styles.fill : contentStyle}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {layout === 'fixed' && <View style={[contentStyle, styles.fill]}>{children}</View>}
+      {layout === 'bleed' && <View style={styles.fill}>{children}</View>}
+      {footer && !isImmersive && (
+        <View style={[styles.footer, column, { paddingBottom: bottomPadding }]}>{footer}</View>
+      )}
+      <View style={styles.overlay}>{props.overlay}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  overlay: { ...StyleSheet.absoluteFill, zIndex: 2, pointerEvents: 'box-none' },
+  topBar: { zIndex: 1, paddingVertical: SPACING.sm },
+  content: { flexGrow: 1, gap: SIZES.gridGap, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useLoopFraction } from '../../hooks/useLoopFraction';
+import { ClayImage } from '../common/ClayImage';
+
+const HAND_SIZE = 72;
+const STROKE_DURATION_MS = 1100;
+/** The fingertip's position in the picture. */
+const FINGERTIP = { x: 0.28 * HAND_SIZE, y: 0.13 * HAND_SIZE };
+
+interface Point {
+  x: number;
+  y: number;
+}
+
+interface DemonstrationHandProps {
+  /** In the coordinates of the parent view. */
+  from: Point;
+  /** The end of a drag. Without it the hand presses in place. */
+  to?: Point;
+}
+
+/** Shows a gesture and lets every touch through. */
+export function DemonstrationHand({ from, to = from }: DemonstrationHandProps) {
+  const fraction = useLoopFraction(STROKE_DURATION_MS);
+  const handStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: interpolate(fraction.value, [0, 1], [from.x, to.x]) },
+      { translateY: interpolate(fraction.value, [0, 1], [from.y, to.y]) },
+      { scale: interpolate(fraction.value, [0, 0.2, 1], [1.12, 0.92, 0.92]) },
+    ],
+  }));
+  return (
+    <Animated.View testID="demonstration-hand" style={[styles.hand, handStyle]}>
+      <ClayImage name="icons/hand" size={HAND_SIZE} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hand: {
+    position: 'absolute',
+    left: -FINGERTIP.x,
+    top: -FINGERTIP.y,
+    zIndex: 10,
+    pointerEvents: 'none',
+  },
+});

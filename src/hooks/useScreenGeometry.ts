@@ -1,0 +1,22 @@
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, SPACING } from '../config/theme';
+
+const TABLET_SHORTEST_EDGE = 600;
+const COMPACT_HEIGHT = 700;
+
+/** Reads the measured root view, because the window size is stale in a resizable iPad window. */
+export function useScreenGeometry() {
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const isTablet = Math.min(width, height) >= TABLET_SHORTEST_EDGE;
+  const availableWidth = width - insets.left - insets.right - 2 * SPACING.lg;
+  return {
+    width,
+    height,
+    insets,
+    isTablet,
+    isCompact: height < COMPACT_HEIGHT,
+    contentWidth: Math.floor(Math.min(SIZES.contentMaxWidth, availableWidth)),
+    defaultOrientation: isTablet ? 'all' : 'portrait_up',
+  } as const;
+}

@@ -1,0 +1,30 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import { SOUND_SOURCES } from '../../content/sounds';
+import type { SoundName, SoundService } from '../feedback';
+
+function restoreAudioMode(): void {
+  // The native defaults differ between iOS and Android, so every field is explicit.
+  void setAudioModeAsync({
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+    allowsRecording: false,
+    shouldPlayInBackground: false,
+    shouldRouteThroughEarpiece: false,
+  });
+}
+
+export function createNativeSound(): SoundService {
+  const players: Partial<Record<SoundName, AudioPlayer>> = {};
+  restoreAudioMode();
+
+  function playSound(name: SoundName): void {
+    // Without keepAudioSessionActive, iOS stops a playing video when an effect ends.
+    const player = (players[name] ??= createAudioPlayer(SOUND_SOURCES[name], {
+      keepAudioSessionActive: true,
+    }));
+    void player.seekTo(0);
+    player.play();
+  }
+
+  return { playSound, restoreAudioMode };
+}
