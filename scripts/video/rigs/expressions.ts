@@ -36,7 +36,7 @@ export const EXPRESSIONS = {
   wink: { ...HAPPY, rightEye: 'squeezed' },
   proud: { ...HAPPY, leftEye: 'smiling', rightEye: 'smiling', browTilt: 0.1, mouth: 'grin' },
   think: { ...HAPPY, gaze: { x: -0.7, y: -1 }, browTilt: 0, browSkew: 0.21, mouth: 'smirk' },
-  focus: { ...HAPPY, browTilt: 0.16, browLift: -6, mouth: 'tongue' },
+  focus: { ...HAPPY, browTilt: 0.11, browLift: -4, mouth: 'tongue' },
   strain: {
     ...HAPPY,
     leftEye: 'squeezed',

@@ -46,16 +46,17 @@ const SHAPES = {
   grip: { ...FIST, frontThumb: 'M18 -18Q30 -30 46 -22' },
   thumbUp: { ...FIST, rotation: -0.15, fingers: `${FIST.fingers}M22 -14Q28 -34 24 -50` },
   point: {
-    contact: { x: 94, y: -15 },
+    contact: { x: 94, y: -17 },
     palm: ROUND_PALM,
-    fingers: 'M32 -15H84M34 4h16M32 20h13M16 -14Q20 -30 30 -38',
+    fingers: 'M26 -17H84M34 3h17M32 20h14',
+    frontThumb: 'M16 -12Q28 -8 38 4',
     creases: 'M44 -5h13M42 13h13',
   },
   pinch: {
-    contact: { x: 88, y: 4 },
+    contact: { x: 87, y: 5 },
     backFingers: 'M18 -18Q30 -50 56 -50M28 -16Q54 -44 78 -30',
     palm: ROUND_PALM,
-    fingers: 'M30 -14Q64 -30 83 -7M22 15Q52 32 79 15',
+    fingers: 'M30 -14Q66 -30 82 -3M22 15Q52 30 78 11',
   },
   hold: {
     contact: { x: 46, y: -10 },

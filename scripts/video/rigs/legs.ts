@@ -66,7 +66,7 @@ export function solveLegs(spec: LegSpec, { action, gait, getHip, adjustFoot }: L
       pitch: MAX_PITCH * (step.pitch * toeSide * (step.pitch * toeSide > 0 ? 1 : 0.6) + airborne),
     };
     const { ankle, pitch } = adjustFoot(standingFoot, side, toeSide);
-    const pole = { x: mix(side * 0.25, getSide(facing), profile), y: -0.5 };
+    const pole = { x: mix(side * 0.45, getSide(facing), profile), y: -0.5 };
     return { side, toeSide, pitch, limb: solveLimb(spec, getHip(side), ankle, pole) };
   });
   return facing > 0 ? legs.reverse() : legs;
@@ -78,9 +78,8 @@ export function drawLeg(
   { limb, toeSide, pitch }: Leg,
   style: LimbStyle,
   shoe: readonly Lump[],
-  shoeScale = 1,
 ): void {
   drawLimb(context, limb, style);
   const rotation = toeSide > 0 ? pitch : Math.PI - pitch;
-  drawLumps(context, shoe, { ...limb.end, rotation, mirror: toeSide, scale: shoeScale });
+  drawLumps(context, shoe, { ...limb.end, rotation, mirror: toeSide });
 }

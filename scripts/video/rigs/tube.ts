@@ -1,6 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
-const BAND_COUNT = 20;
+const MAX_BAND_COUNT = 48;
+const BAND_WIDTH_PX = 2.4;
 const LIGHT_DIRECTION = { x: -0.58, y: -0.81 };
 const SHADE_TINT = [0.87, 0.74, 0.85];
 const SHADOW_COLOR = 'rgba(77, 31, 51, 0.05)';
@@ -54,7 +55,10 @@ export function drawTube(context: SKRSContext2D, style: TubeStyle, tracePath: ()
   for (const spread of style.hasShadow ? SHADOW_SPREADS : []) {
     strokeBand(SHADOW_COLOR, style.width * (1 + spread), -style.width * 0.08);
   }
-  const bandCount = Math.min(BAND_COUNT, Math.ceil(style.width / 2));
+  const bandCount = Math.min(
+    MAX_BAND_COUNT,
+    Math.ceil((style.width * Math.hypot(a, b)) / BAND_WIDTH_PX) + 2,
+  );
   for (let index = 0; index < bandCount; index++) {
     const depth = index / bandCount;
     const offset = (style.width / 2) * depth * (0.95 - 0.5 * depth);
