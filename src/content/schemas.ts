@@ -83,3 +83,24 @@ export const videoTimelineSchema = z.strictObject({
     .check(z.minLength(1)),
   predictionSec: seconds,
 });
+
+const glossaryFields = {
+  id: text,
+  title: text,
+  subtitle: text,
+  body: text,
+  image: text,
+  topicId,
+  relatedIds: z.array(text).check(z.minLength(2)),
+  aliases: z.array(text).check(z.minLength(1)),
+};
+
+export const glossaryEntrySchema = z.discriminatedUnion('kind', [
+  z.strictObject({
+    ...glossaryFields,
+    kind: z.literal('term'),
+    example: text,
+    advancedNote: z.optional(text),
+  }),
+  z.strictObject({ ...glossaryFields, kind: z.enum(['scientist', 'story']), takeaway: text }),
+]);

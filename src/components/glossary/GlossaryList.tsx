@@ -28,6 +28,7 @@ export function GlossaryList({ rows, emptyState }: GlossaryListProps) {
   return (
     <FlashList
       ref={listRef}
+      testID="glossary-list"
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}

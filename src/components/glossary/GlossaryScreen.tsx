@@ -45,8 +45,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
       topBar={
         <TopBar title={t('glossary.title')}>
           <RoundButton
-            icon="heart"
-            iconColor="error"
+            image="icons/heart"
             accessibilityLabel={t('favourites.title')}
             onPress={() => navigation.navigate('Favourites')}
           />

@@ -1,12 +1,10 @@
 import once from 'lodash-es/once';
 import { useMemo, type ComponentProps } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { COLORS } from '../../config/theme';
+import { StyleSheet } from 'react-native';
 import { FONT_FAMILIES } from '../../config/typography';
 import { GLOSSARY_ENTRIES } from '../../content/glossaryEntries';
 import { createLinkIndex, splitLinkedText } from '../../domain/glossaryLinks';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { keepWordsWhole } from '../common/keepWordsWhole';
 import { Typography } from '../common/Typography';
 
 const getLinkIndex = once(() => createLinkIndex(GLOSSARY_ENTRIES));
@@ -31,15 +29,16 @@ export function LinkedText({ text, excludedEntryId, ...typographyProps }: Linked
         entryId === undefined ? (
           segmentText
         ) : (
-          <Text
+          <Typography
             key={entryId}
             role="link"
-            accessibilityLabel={segmentText}
+            variant={typographyProps.variant}
+            color="link"
             onPress={() => navigation.push('GlossaryEntry', { entryId })}
             style={styles.link}
           >
-            {keepWordsWhole(segmentText)}
-          </Text>
+            {segmentText}
+          </Typography>
         ),
       )}
     </Typography>
@@ -47,5 +46,5 @@ export function LinkedText({ text, excludedEntryId, ...typographyProps }: Linked
 }
 
 const styles = StyleSheet.create({
-  link: { color: COLORS.link, fontFamily: FONT_FAMILIES.bodyBold },
+  link: { fontFamily: FONT_FAMILIES.bodyBold },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getTopic } from '../../content/topics';
 import { useIsPackReady } from '../../hooks/useIsPackReady';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Badge } from '../common/Badge';
 import { LinkRow } from '../common/LinkRow';
+import { useTopicOpener } from '../learn/useTopicOpener';
 
 interface RelatedLessonProps {
   topicId: string;
@@ -11,17 +11,9 @@ interface RelatedLessonProps {
 
 export function RelatedLesson({ topicId }: RelatedLessonProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openTopic = useTopicOpener();
   const topic = getTopic(topicId);
   const isPackReady = useIsPackReady(topic.packId);
-
-  function openLesson() {
-    if (isPackReady) {
-      navigation.navigate('Topic', { topicId });
-    } else {
-      navigation.navigate('Download', { highlightedPackId: topic.packId });
-    }
-  }
 
   return (
     <LinkRow
@@ -30,7 +22,7 @@ export function RelatedLesson({ topicId }: RelatedLessonProps) {
       title={topic.title}
       subtitle={t(isPackReady ? 'glossary.relatedLesson' : 'common.locked')}
       accessory={!isPackReady && <Badge kind="download" />}
-      onPress={openLesson}
+      onPress={() => openTopic(topic)}
     />
   );
 }
