@@ -1,5 +1,5 @@
 import { EXPRESSIONS, type Expression } from './expressions';
-import { clamp, getSide, oscillate, type Side } from './geometry';
+import { clampValue, getSide, oscillate, type Side } from './geometry';
 import { GESTURES, type GestureName, type GestureWeights } from './gestures';
 import type { CharacterPose } from './pose';
 
@@ -40,12 +40,12 @@ export function resolveAction(pose: CharacterPose): Action {
   }
   return {
     weights,
-    facing: clamp(facing, -1, 1),
+    facing: clampValue(facing, -1, 1),
     direction,
     expression: EXPRESSIONS[expression ?? 'happy'],
     lean,
-    brace: clamp(brace),
-    airborne: clamp(jump / FULLY_AIRBORNE_JUMP_PX),
+    brace: clampValue(brace),
+    airborne: clampValue(jump / FULLY_AIRBORNE_JUMP_PX),
     breath: oscillate(time, BREATHING_FREQUENCY_HZ),
   };
 }

@@ -16,12 +16,12 @@ import { createAnchors, createRootFrame, drawCharacter, getTrailingScale } from 
 import { drawFace, resolveFace } from './face';
 import { solveGait, type Gait } from './gait';
 import {
-  clamp,
+  clampValue,
   convertToParent,
   createFrame,
   drawInFrames,
   getSide,
-  mix,
+  mixValues,
   mixPoints,
   ORIGIN,
   oscillate,
@@ -67,8 +67,8 @@ function solveArms(skeleton: Skeleton, gait: Gait, lowering: number): Arm[] {
     const input = { landmarks: ADULT_LANDMARKS, side, restPoint, pivot: shoulder };
     const goal = blendHandGoals(skeleton, input);
     // In profile a lowered arm bends its elbow backwards, and a raised one outwards.
-    const backward = profile * clamp((goal.point.y - shoulder.y) / 50);
-    const pole = { x: 0.7 * mix(side, -getSide(facing), backward), y: 1 };
+    const backward = profile * clampValue((goal.point.y - shoulder.y) / 50);
+    const pole = { x: 0.7 * mixValues(side, -getSide(facing), backward), y: 1 };
     return solveArm(ADULT_ARM, { goal, side, facing, shoulder, pole });
   });
 }
@@ -82,15 +82,15 @@ export function solveAdult(pose: AdultPose) {
   const root = createRootFrame(pose, scale);
   const standingHeight =
     HIP_HEIGHTS.standing - 2 * Math.abs(gait.motion) - 10 * gait.spread - 14 * action.brace;
-  const crouchingHeight = mix(standingHeight, HIP_HEIGHTS.crouching, crouch);
-  const hipHeight = mix(
-    mix(crouchingHeight, HIP_HEIGHTS.kneeling, kneel),
+  const crouchingHeight = mixValues(standingHeight, HIP_HEIGHTS.crouching, crouch);
+  const hipHeight = mixValues(
+    mixValues(crouchingHeight, HIP_HEIGHTS.kneeling, kneel),
     HIP_HEIGHTS.sitting,
     sit,
   );
   const pelvis = { x: -26 * crouch * facing, y: -hipHeight };
   const lean =
-    action.lean * mix(0.5, 1, Math.abs(facing)) +
+    action.lean * mixValues(0.5, 1, Math.abs(facing)) +
     facing * (0.26 * crouch + 0.08 * kneel) +
     gait.motion * (gait.isRunning ? 0.16 : 0.03);
   const body = createFrame(pelvis, lean, 1, 1 + 0.006 * action.breath);
@@ -100,7 +100,7 @@ export function solveAdult(pose: AdultPose) {
   const legs = solveLegs(ADULT_LEG, {
     action,
     gait,
-    getHip: side => ({ x: pelvis.x + side * mix(23, 15, Math.abs(facing)), y: pelvis.y }),
+    getHip: side => ({ x: pelvis.x + side * mixValues(23, 15, Math.abs(facing)), y: pelvis.y }),
     adjustFoot: (foot, side, toeSide) => {
       const kneelingFoot =
         side === direction
@@ -127,7 +127,7 @@ function drawHead(context: SKRSContext2D, pose: AdultPose, rig: ReturnType<typeo
   const { action, gait, root, body, headFrames } = rig;
   const { artName, hasHairTail, face: faceStyle } = ADULT_LOOKS[pose.variant ?? 'scientist'];
   const face = resolveFace(pose, action, [root, body, ...headFrames]);
-  const turn = clamp(action.facing * 0.8 + face.gaze.x * 0.3, -1, 1);
+  const turn = clampValue(action.facing * 0.8 + face.gaze.x * 0.3, -1, 1);
   const faceCenter = { x: 15 * turn, y: 4 + 4 * face.gaze.y };
   if (hasHairTail) {
     const trailingScale = getTrailingScale(action.facing);

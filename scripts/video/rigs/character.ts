@@ -1,6 +1,6 @@
 import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import {
-  clamp,
+  clampValue,
   convertToParent,
   createFrame,
   drawInFrames,
@@ -27,7 +27,7 @@ export function createRootFrame(pose: CharacterPose, scale: number): Frame {
 
 /** Returns the x scale of a knot or ponytail: 1 trails to the left and -1 to the right. */
 export function getTrailingScale(facing: number): number {
-  return clamp(1 + facing * TRAILING_SIDE_GAIN, -1, 1);
+  return clampValue(1 + facing * TRAILING_SIDE_GAIN, -1, 1);
 }
 
 /** Converts `points` from the last of `frames` to the stage. */
@@ -63,7 +63,7 @@ export function drawGlow(context: SKRSContext2D, ellipse: Frame, rgb: string, op
 
 function drawGroundShadow(context: SKRSContext2D, pose: CharacterPose, radius: number): void {
   const { hasShadow = true, jump = 0, rotation = 0 } = pose;
-  const strength = 1 - 0.6 * clamp(jump / SHADOW_FADE_HEIGHT_PX);
+  const strength = 1 - 0.6 * clampValue(jump / SHADOW_FADE_HEIGHT_PX);
   if (hasShadow) {
     const radiusX = radius * strength;
     const ellipse = createFrame(pose, rotation, radiusX, radiusX * SHADOW_FLATNESS);
@@ -85,7 +85,7 @@ export function drawCharacter(
     drawHands: (target: SKRSContext2D) => void;
   },
 ): void {
-  const opacity = context.globalAlpha * clamp(pose.opacity ?? 1);
+  const opacity = context.globalAlpha * clampValue(pose.opacity ?? 1);
   if (opacity <= 0 || (pose.size ?? 1) <= 0) {
     return;
   }

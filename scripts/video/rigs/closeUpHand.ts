@@ -3,7 +3,7 @@ import { getAdultArmStyle, type AdultVariant } from './adultStyle';
 import { drawAsOneLayer } from './character';
 import { DEGUL_ARM_STYLE } from './degulStyle';
 import {
-  clamp,
+  clampValue,
   createFrame,
   drawInFrames,
   getSide,
@@ -59,7 +59,7 @@ export function drawHand(context: SKRSContext2D, pose: CloseUpHandPose): void {
   const elbow = movePoint(bend, armAngle, FOREARM_LENGTH_PX / scale);
 
   context.save();
-  context.globalAlpha *= clamp(pose.opacity ?? 1);
+  context.globalAlpha *= clampValue(pose.opacity ?? 1);
   drawAsOneLayer(context, target =>
     drawInFrames(target, [createFrame(pose, 0, scale)], () => {
       drawTube(target, { ...style.limb, width }, () => {

@@ -16,12 +16,12 @@ import {
 import { drawFace, resolveFace } from './face';
 import { solveGait, type Gait } from './gait';
 import {
-  clamp,
+  clampValue,
   convertToParent,
   createFrame,
   drawInFrames,
   getSide,
-  mix,
+  mixValues,
   ORIGIN,
   oscillate,
   SIDES,
@@ -57,7 +57,7 @@ export function getDegulRadius(size = DEFAULT_SIZE_PX): number {
 /** The shoulder slides round the ball towards the hand, passing below the face. */
 function getShoulder(hand: Point, side: Side): Point {
   const handAngle = Math.atan2(hand.x * side, hand.y);
-  const angle = clamp(Math.min(0.72 + 0.46 * handAngle, 0.56 + handAngle), -0.9, 1.95);
+  const angle = clampValue(Math.min(0.72 + 0.46 * handAngle, 0.56 + handAngle), -0.9, 1.95);
   return { x: side * SHOULDER_RADIUS * Math.sin(angle), y: SHOULDER_RADIUS * Math.cos(angle) };
 }
 
@@ -85,7 +85,7 @@ export function solveDegul(pose: DegulPose) {
   const root = createRootFrame(pose, scale);
   const lean = action.lean + gait.motion * (gait.isRunning ? 0.16 : 0.05) + gait.swing * 0.03;
   const drop = CROUCH_DEPTH * crouch + 14 * action.brace + 11 * gait.spread + 2 * action.breath;
-  const height = mix(RIG_HEIGHT - BALL_RADIUS - drop, BALL_RADIUS, Math.max(sit, curl));
+  const height = mixValues(RIG_HEIGHT - BALL_RADIUS - drop, BALL_RADIUS, Math.max(sit, curl));
   const center = { x: 110 * Math.sin(lean) * (1 - Math.max(sit, curl)), y: -height };
   const roll = rollDistance / scale / BALL_RADIUS;
   const body = createFrame(center, lean + curl * Math.atan2(Math.sin(roll), Math.cos(roll)));
@@ -93,8 +93,8 @@ export function solveDegul(pose: DegulPose) {
     action,
     gait,
     getHip: side => {
-      const standingX = center.x * 0.6 + side * mix(48, 34, Math.abs(action.facing));
-      return { x: mix(standingX, side * 62 + action.facing * 70, sit), y: center.y + 116 };
+      const standingX = center.x * 0.6 + side * mixValues(48, 34, Math.abs(action.facing));
+      return { x: mixValues(standingX, side * 62 + action.facing * 70, sit), y: center.y + 116 };
     },
     adjustFoot: (foot, side, toeSide) => {
       const x = toeSide * (side === toeSide ? 150 : 92);
@@ -117,7 +117,7 @@ function drawHead(context: SKRSContext2D, pose: DegulPose, rig: DegulRig): void 
   const { action, gait, root, body } = rig;
   const { curl = 0, sweat = 0, time } = pose;
   const face = resolveFace(pose, action, [root, body]);
-  const turn = clamp(action.facing * 0.85 + face.gaze.x * 0.25, -1, 1);
+  const turn = clampValue(action.facing * 0.85 + face.gaze.x * 0.25, -1, 1);
   const faceCenter = { x: 26 * turn, y: 12 + 4 * face.gaze.y };
   const trailingScale = getTrailingScale(action.facing);
   const flutter = 0.05 * oscillate(time, 0.7) - 0.2 * gait.spread + 0.3 * action.airborne;
@@ -155,7 +155,7 @@ export function drawDegul(context: SKRSContext2D, pose: DegulPose): void {
   const rig = solveDegul(pose);
   const { root, body, legs, anchors } = rig;
   // While curling, the limbs shrink towards the centre, behind the ball.
-  const retraction = mix(1, RETRACTED_SCALE, curl ** 3);
+  const retraction = mixValues(1, RETRACTED_SCALE, curl ** 3);
   const legFrame = createFrame(
     { x: body.x * (1 - retraction), y: body.y * (1 - retraction) },
     0,

@@ -28,7 +28,7 @@ export const DEGUL_LEG: LegSpec = {
   frontStance: 54,
   profileStance: 36,
   stepHeight: 30,
-  braceLength: 52,
+  braceLength: 42,
 };
 
 export const DEGUL_LEG_STYLE: LimbStyle = { ...DEGUL_ARM_STYLE.limb, width: 42 };

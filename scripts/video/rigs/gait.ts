@@ -1,4 +1,4 @@
-import { clamp, mix, smoothStep, type Side } from './geometry';
+import { clampValue, mixValues, smoothStep, type Side } from './geometry';
 import type { WalkerPose } from './pose';
 
 const RUNNING_STEP_FACTOR = 1.6;
@@ -48,9 +48,9 @@ export function solveGait(pose: WalkerPose, scale: number, nominalStepLength: nu
   const direction = Math.sign(distance);
   const preferredLength = nominalStepLength * (isRunning ? RUNNING_STEP_FACTOR : 1);
   const stepCount = Math.max(1, Math.round(Math.abs(distance) / preferredLength));
-  const position = stepCount * clamp((pose.x - fromX) / (toX - fromX));
+  const position = stepCount * clampValue((pose.x - fromX) / (toX - fromX));
   const halfSwing = isRunning ? RUNNING_HALF_SWING : WALKING_HALF_SWING;
-  const limitToWalk = (steps: number) => clamp(steps, 0, stepCount);
+  const limitToWalk = (steps: number) => clampValue(steps, 0, stepCount);
 
   function getFootstep(side: Side): Footstep {
     // The leading foot passes the body at even positions and the trailing foot at odd ones.
@@ -58,8 +58,12 @@ export function solveGait(pose: WalkerPose, scale: number, nominalStepLength: nu
     const passing = 2 * Math.round((position - parity) / 2) + parity;
     const swingStart = limitToWalk(passing - halfSwing);
     const swingLength = limitToWalk(passing + halfSwing) - swingStart;
-    const progress = swingLength > 0 ? clamp((position - swingStart) / swingLength) : 0;
-    const footprint = mix(limitToWalk(passing - 1), limitToWalk(passing + 1), smoothStep(progress));
+    const progress = swingLength > 0 ? clampValue((position - swingStart) / swingLength) : 0;
+    const footprint = mixValues(
+      limitToWalk(passing - 1),
+      limitToWalk(passing + 1),
+      smoothStep(progress),
+    );
     const amplitude = Math.min(1, swingLength);
     return {
       offset: ((footprint - position) * distance) / stepCount,

@@ -1,9 +1,9 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
+import { clampValue } from '../animation';
+import type { Point } from '../scene';
 
-export interface Point {
-  x: number;
-  y: number;
-}
+export { clampValue, mixPoints, mixValues } from '../animation';
+export type { Point };
 
 /** -1 is the left of the screen and 1 the right. */
 export type Side = -1 | 1;
@@ -19,16 +19,8 @@ export const SIDES: readonly Side[] = [-1, 1];
 export const ORIGIN: Point = { x: 0, y: 0 };
 export const FULL_TURN = 2 * Math.PI;
 
-export function clamp(value: number, min = 0, max = 1): number {
-  return Math.min(max, Math.max(min, value));
-}
-
-export function mix(from: number, to: number, fraction: number): number {
-  return from + (to - from) * fraction;
-}
-
 export function smoothStep(fraction: number): number {
-  const clamped = clamp(fraction);
+  const clamped = clampValue(fraction);
   return clamped * clamped * (3 - 2 * clamped);
 }
 
@@ -39,10 +31,6 @@ export function oscillate(time: number, frequencyHz: number): number {
 
 export function getSide(value: number): Side {
   return value < 0 ? -1 : 1;
-}
-
-export function mixPoints(from: Point, to: Point, fraction: number): Point {
-  return { x: mix(from.x, to.x, fraction), y: mix(from.y, to.y, fraction) };
 }
 
 export function offsetPoint(point: Point, x: number, y: number): Point {

@@ -1,6 +1,6 @@
 import { listGestures, type Action } from './action';
 import {
-  clamp,
+  clampValue,
   convertToLocal,
   convertToParent,
   createFrame,
@@ -16,6 +16,9 @@ import {
 import { GESTURES, type HandGoal, type Landmarks } from './gestures';
 import { HAND_SHAPES, type HandShapeName } from './handShapes';
 import type { CharacterPose } from './pose';
+
+/** In multiples of `Landmarks.handGap`. */
+const CROSSING_DIP = 2.8;
 
 export interface Skeleton {
   pose: CharacterPose;
@@ -72,7 +75,7 @@ function listGestureGoals(skeleton: Skeleton, { landmarks, side }: HandGoalInput
 function listGoals(skeleton: Skeleton, input: HandGoalInput): WeightedGoal[] {
   const { pose, root, body } = skeleton;
   const target = input.side < 0 ? pose.leftHand : pose.rightHand;
-  const targetWeight = target ? clamp(target.weight ?? 1) : 0;
+  const targetWeight = target ? clampValue(target.weight ?? 1) : 0;
   const gestureGoals = listGestureGoals(skeleton, input);
   const gestureWeight = gestureGoals.reduce((sum, goal) => sum + goal.weight, 0);
   const restWeight = Math.max(0, 1 - gestureWeight);
@@ -94,12 +97,14 @@ function listGoals(skeleton: Skeleton, input: HandGoalInput): WeightedGoal[] {
   return goals;
 }
 
-/** A hand that crosses the body takes the straight line, because the arc would hit the ground. */
-function blendPoints(goals: WeightedGoal[], { side, pivot }: HandGoalInput): Point {
+/** A hand that crosses the body dips below the face, because the full arc would hit the ground. */
+function blendPoints(goals: WeightedGoal[], { side, pivot, landmarks }: HandGoalInput): Point {
   const average = (getValue: (point: Point) => number) =>
     goals.reduce((sum, { point, weight }) => sum + weight * getValue(point), 0);
   if (goals.some(({ point, weight }) => weight > 0 && getSide(point.x) !== side)) {
-    return { x: average(point => point.x), y: average(point => point.y) };
+    const blendDepth = 1 - goals.reduce((sum, { weight }) => sum + weight ** 2, 0);
+    const dip = CROSSING_DIP * landmarks.handGap * blendDepth;
+    return { x: average(point => point.x), y: average(point => point.y) + dip };
   }
   const angleFromDown = average(point => Math.atan2(point.x - pivot.x, point.y - pivot.y));
   return movePoint(

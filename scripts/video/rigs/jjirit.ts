@@ -6,7 +6,7 @@ import { drawArmsBehind, drawHandsInFront, drawSleevesInFront, solveArm } from '
 import type { ArmSpec, ArmStyle } from './arms';
 import { createAnchors, createRootFrame, drawCharacter, drawGlow } from './character';
 import { drawFace, resolveFace, type FaceStyle } from './face';
-import { clamp, createFrame, drawInFrames, ORIGIN, oscillate, SIDES } from './geometry';
+import { clampValue, createFrame, drawInFrames, ORIGIN, oscillate, SIDES } from './geometry';
 import type { Landmarks } from './gestures';
 import { blendHandGoals } from './handGoals';
 import type { CharacterAnchors, CharacterPose } from './pose';
@@ -77,10 +77,10 @@ function solveJjirit(pose: JjiritPose) {
     const restPoint = { x: side * LANDMARKS.rest.x, y: LANDMARKS.rest.y - 10 * lag };
     const input = { landmarks: LANDMARKS, side, restPoint, pivot: ORIGIN };
     const goal = blendHandGoals({ pose, action, root, body }, input);
-    const crossing = clamp((-side * goal.point.x) / 160);
+    const crossing = clampValue((-side * goal.point.x) / 160);
     const shoulder = {
       x: side * (122 - 130 * crossing),
-      y: clamp(8 + goal.point.y * 0.3, -50, 30) + 76 * crossing,
+      y: clampValue(8 + goal.point.y * 0.3, -50, 30) + 76 * crossing,
     };
     // The body is flat, so an arm is in front only when its hand reaches inwards.
     return solveArm(ARM, { goal, side, facing: 0, shoulder, pole: { x: side, y: 0.6 } });
@@ -101,7 +101,7 @@ export function drawJjirit(context: SKRSContext2D, pose: JjiritPose): void {
   const { glow = 1, time } = pose;
   const { action, root, body, arms, anchors, scale } = solveJjirit(pose);
   const face = resolveFace(pose, action, [root, body]);
-  const turn = clamp(action.facing * 0.7 + face.gaze.x * 0.3, -1, 1);
+  const turn = clampValue(action.facing * 0.7 + face.gaze.x * 0.3, -1, 1);
   const faceFrame = createFrame({ x: 18 * turn, y: -28 + 4 * face.gaze.y }, -0.05);
 
   function drawBody(target: SKRSContext2D): void {

@@ -1,7 +1,15 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import type { Action } from './action';
 import type { Gait } from './gait';
-import { clamp, getSide, mix, mixPoints, SIDES, type Point, type Side } from './geometry';
+import {
+  clampValue,
+  getSide,
+  mixValues,
+  mixPoints,
+  SIDES,
+  type Point,
+  type Side,
+} from './geometry';
 import { drawLimb, solveLimb, type Limb, type LimbSpec, type LimbStyle } from './limb';
 import { drawLumps, type Lump } from './lumps';
 
@@ -43,15 +51,15 @@ export interface LegInput {
 export function mixFeet(from: Foot, to: Foot, fraction: number): Foot {
   return {
     ankle: mixPoints(from.ankle, to.ankle, fraction),
-    pitch: mix(from.pitch, to.pitch, fraction),
+    pitch: mixValues(from.pitch, to.pitch, fraction),
   };
 }
 
 /** Returns both legs in ground coordinates, the far one first. */
 export function solveLegs(spec: LegSpec, { action, gait, getHip, adjustFoot }: LegInput): Leg[] {
   const { facing, brace, airborne } = action;
-  const profile = clamp(Math.abs(facing) / PROFILE_FACING);
-  const stance = mix(spec.frontStance, spec.profileStance, profile);
+  const profile = clampValue(Math.abs(facing) / PROFILE_FACING);
+  const stance = mixValues(spec.frontStance, spec.profileStance, profile);
   const legs = SIDES.map(side => {
     const toeSide = Math.abs(facing) > PROFILE_FACING / 2 ? getSide(facing) : side;
     const step = gait.getFootstep(side);
@@ -66,7 +74,7 @@ export function solveLegs(spec: LegSpec, { action, gait, getHip, adjustFoot }: L
       pitch: MAX_PITCH * (step.pitch * toeSide * (step.pitch * toeSide > 0 ? 1 : 0.6) + airborne),
     };
     const { ankle, pitch } = adjustFoot(standingFoot, side, toeSide);
-    const pole = { x: mix(side * 0.45, getSide(facing), profile), y: -0.5 };
+    const pole = { x: mixValues(side * 0.45, getSide(facing), profile), y: -0.5 };
     return { side, toeSide, pitch, limb: solveLimb(spec, getHip(side), ankle, pole) };
   });
   return facing > 0 ? legs.reverse() : legs;

@@ -1,5 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { clamp, getAngle, getDistance, mixPoints, movePoint, type Point } from './geometry';
+import { clampValue, getAngle, getDistance, mixPoints, movePoint, type Point } from './geometry';
 import { drawTube, type TubeStyle } from './tube';
 
 const POLE_GAIN = 2.5;
@@ -33,7 +33,8 @@ export function solveLimb(spec: LimbSpec, root: Point, target: Point, pole: Poin
   const normal = angle + Math.PI / 2;
   // A limb that lines up with `pole` is foreshortened, so the joint changes sides without a jump.
   const alignment = Math.cos(normal) * pole.x + Math.sin(normal) * pole.y;
-  const offset = Math.max(boneOffset, reach * spec.minBend) * clamp(alignment * POLE_GAIN, -1, 1);
+  const offset =
+    Math.max(boneOffset, reach * spec.minBend) * clampValue(alignment * POLE_GAIN, -1, 1);
   return { root, joint: movePoint(mixPoints(root, end, 0.5), normal, offset), end };
 }
 

@@ -1,7 +1,7 @@
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import { drawArtPart } from '../sprites';
 import type { MouthShape } from './expressions';
-import { createFrame, drawInFrames, FULL_TURN, mix, oscillate } from './geometry';
+import { createFrame, drawInFrames, FULL_TURN, mixValues, oscillate } from './geometry';
 import { drawTube } from './tube';
 
 const SMILE_OUTLINE = new Path2D(
@@ -75,8 +75,8 @@ export function drawMouth(context: SKRSContext2D, shape: MouthShape, speechOpenn
   const frame = createFrame(
     { x: 0, y: 8 * (1 - openness) },
     0,
-    size * mix(0.8, 1, openness),
-    size * mix(0.25, 1, openness),
+    size * mixValues(0.8, 1, openness),
+    size * mixValues(0.25, 1, openness),
   );
   const outline = isClosed(shape)
     ? OPEN_OUTLINES[shape === 'sad' ? 'frown' : 'smile']

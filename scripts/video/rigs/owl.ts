@@ -7,11 +7,11 @@ import type { MouthShape } from './expressions';
 import { drawEyebrows, drawEyes, resolveFace, type FaceState, type FaceStyle } from './face';
 import { solveGait } from './gait';
 import {
-  clamp,
+  clampValue,
   convertToParent,
   createFrame,
   drawInFrames,
-  mix,
+  mixValues,
   ORIGIN,
   oscillate,
   SIDES,
@@ -65,7 +65,7 @@ function solveOwl(pose: OwlPose) {
   const body = createFrame(center, lean, 1, stretch);
   const skeleton = { pose, action, root, body };
   // `think` brings the leading wing to the beak, so the wand is put away.
-  const wandScale = hasWand ? 1 - clamp(2 * (action.weights.think ?? 0)) : 0;
+  const wandScale = hasWand ? 1 - clampValue(2 * (action.weights.think ?? 0)) : 0;
   const wings = SIDES.map(side =>
     solveWing(skeleton, side, fly, hasWand && side === action.direction),
   );
@@ -88,7 +88,7 @@ function drawFeet(context: SKRSContext2D, pose: OwlPose, rig: ReturnType<typeof 
   for (const side of SIDES) {
     const { offset, lift } = gait.getFootstep(side);
     drawArtPart(context, OWL_ART, 'foot', {
-      x: side * mix(ANKLE.x, 84, sit) + offset,
+      x: side * mixValues(ANKLE.x, 84, sit) + offset,
       y: ANKLE.y - lift * STEP_HEIGHT + 16 * sit,
       rotation: -side * (2.2 * sit + 0.2 * action.airborne),
     });
@@ -106,7 +106,10 @@ function drawOwlFace(context: SKRSContext2D, face: FaceState, hasGoggles: boolea
   drawEyebrows(context, FACE, face);
   const openness = face.speechOpenness ?? BEAK_OPENNESS[face.expression.mouth] ?? 0;
   if (openness > 0) {
-    drawArtPart(context, OWL_ART, 'lower-beak', { y: 17 * openness, scale: mix(0.9, 1, openness) });
+    drawArtPart(context, OWL_ART, 'lower-beak', {
+      y: 17 * openness,
+      scale: mixValues(0.9, 1, openness),
+    });
   }
   const upperBeak = createFrame({ x: 0, y: 6 * openness }, 0, 1, 1 - 0.25 * openness);
   drawInFrames(context, [upperBeak], () => drawArtPart(context, OWL_ART, 'beak'));
@@ -120,7 +123,7 @@ export function drawOwl(context: SKRSContext2D, pose: OwlPose): void {
   const rig = solveOwl(pose);
   const { action, gait, root, body, wings, wand, wandScale, anchors } = rig;
   const face = resolveFace(pose, action, [root, body, createFrame({ x: 0, y: EYE_Y })]);
-  const turn = clamp(action.facing * 0.8 + face.gaze.x * 0.25, -1, 1);
+  const turn = clampValue(action.facing * 0.8 + face.gaze.x * 0.25, -1, 1);
   const faceFrame = createFrame(
     { x: 12 * turn, y: EYE_Y + 3 * face.gaze.y },
     0,

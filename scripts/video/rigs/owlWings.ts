@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import { drawArtPart } from '../sprites';
 import {
-  clamp,
+  clampValue,
   convertToLocal,
   createFrame,
   drawInFrames,
@@ -92,10 +92,10 @@ export function solveWing(skeleton: Skeleton, side: Side, fly: number, holdsWand
     pivot: ORIGIN,
   });
   // A wing that reaches inwards starts lower, so that it stays clear of the face.
-  const inward = clamp((100 - point.x * side) / 60);
-  const crossing = clamp((-point.x * side) / 200);
+  const inward = clampValue((100 - point.x * side) / 60);
+  const crossing = clampValue((-point.x * side) / 200);
   const shoulder = mirrorPoint(offsetPoint(SHOULDER, -190 * crossing, 52 * inward), side);
-  const length = clamp(getDistance(shoulder, point), MIN_WING_LENGTH, MAX_WING_LENGTH);
+  const length = clampValue(getDistance(shoulder, point), MIN_WING_LENGTH, MAX_WING_LENGTH);
   return { side, shoulder, grip: movePoint(shoulder, getAngle(shoulder, point), length) };
 }
 

@@ -1,6 +1,11 @@
 import { solveAdult } from '../../../../scripts/video/rigs/adult';
 import { solveDegul } from '../../../../scripts/video/rigs/degul';
-import { convertToParent, getDistance, mix, SIDES } from '../../../../scripts/video/rigs/geometry';
+import {
+  convertToParent,
+  getDistance,
+  mixValues,
+  SIDES,
+} from '../../../../scripts/video/rigs/geometry';
 
 const SAMPLE_COUNT = 200;
 const WALKS = [
@@ -17,7 +22,7 @@ describe.each([
     const facing = Math.sign(walk.toX - walk.fromX);
     const slideDistances = SIDES.flatMap(side => {
       const samples = Array.from({ length: SAMPLE_COUNT }, (_value, index) => {
-        const x = mix(walk.fromX, walk.toX, index / SAMPLE_COUNT);
+        const x = mixValues(walk.fromX, walk.toX, index / SAMPLE_COUNT);
         const { root, legs, gait } = solveRig({ x, y: 560, time: index / 30, facing, walk });
         const ankle = convertToParent([root], legs.find(leg => leg.side === side)!.limb.end);
         return { ankle, isPlanted: gait.getFootstep(side).lift < 1e-9 };
