@@ -92,7 +92,7 @@ export interface GlossaryEntry {
   id: string;
   kind: GlossaryKind;
   title: string;
-  /** One line under the title in lists; for a scientist it includes the dates. */
+  /** Shown under the title in lists; a scientist's second line holds the dates. */
   subtitle: string;
   /** A term's definition, or a tale whose paragraphs are separated by a blank line. */
   body: string;

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { SPACING } from '../../config/theme';
+import { COLORS, SPACING } from '../../config/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useGlossarySearch } from '../../hooks/useGlossarySearch';
 import { useScreenGeometry } from '../../hooks/useScreenGeometry';
@@ -42,6 +42,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
     <Screen
       background="backgrounds/library"
       layout="bleed"
+      underlay={<View style={styles.scrim} />}
       topBar={
         <TopBar title={t('glossary.title')}>
           <RoundButton
@@ -87,5 +88,7 @@ export function GlossaryScreen({ navigation }: ScreenProps<'Glossary'>) {
 }
 
 const styles = StyleSheet.create({
+  // Lowers the contrast of the scene, which would compete with a grid of illustrations.
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.noteSurface, opacity: 0.55 },
   column: { alignSelf: 'center', gap: SPACING.sm, paddingBottom: SPACING.sm },
 });

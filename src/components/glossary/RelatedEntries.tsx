@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
   chip: {
+    flexGrow: 1,
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     flexDirection: 'row',

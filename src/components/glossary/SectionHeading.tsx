@@ -23,7 +23,9 @@ const styles = StyleSheet.create({
     marginTop: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.small,
+    borderRadius: RADII.tile,
+    borderWidth: 2,
+    borderColor: COLORS.surface,
     backgroundColor: COLORS.note,
   },
 });
