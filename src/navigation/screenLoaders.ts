@@ -10,4 +10,5 @@ export const SCREEN_LOADERS: ScreenLoaders = {
   Glossary: () => require('../components/glossary/GlossaryScreen').GlossaryScreen,
   GlossaryEntry: () => require('../components/glossary/GlossaryEntryScreen').GlossaryEntryScreen,
   Favourites: () => require('../components/favourites/FavouritesScreen').FavouritesScreen,
+  ToolPuzzle: () => require('../components/games/toolPuzzle/ToolPuzzleScreen').ToolPuzzleScreen,
 };

@@ -32,12 +32,13 @@ interface EnergyBlocksProps {
   kinds: readonly EnergyKind[];
   /** The number of blocks of each of `kinds`. */
   counts: readonly number[];
-  /** The length of the row. */
+  /** The length of a row. */
   blockCount?: number;
+  rowCount?: number;
 }
 
 /** A row of equal blocks, over a legend with the count of each kind. */
-export function EnergyBlocks({ kinds, counts, blockCount = 10 }: EnergyBlocksProps) {
+export function EnergyBlocks({ kinds, counts, blockCount = 10, rowCount = 1 }: EnergyBlocksProps) {
   const { t } = useTranslation();
   const blockKinds = kinds.flatMap((kind, index) =>
     Array<EnergyKind>(counts[index] ?? 0).fill(kind),
@@ -52,13 +53,15 @@ export function EnergyBlocks({ kinds, counts, blockCount = 10 }: EnergyBlocksPro
       accessibilityLabel={t('common.energyBlocks', { summary: labels.join(', ') })}
       style={styles.root}
     >
-      <View style={styles.row}>
-        {Array.from({ length: blockCount }, (_, index) => (
-          <View key={index} style={styles.cell}>
-            <EnergyBlock kind={blockKinds[index] ?? null} />
-          </View>
-        ))}
-      </View>
+      {Array.from({ length: rowCount }, (_row, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {Array.from({ length: blockCount }, (_, index) => (
+            <View key={index} style={styles.cell}>
+              <EnergyBlock kind={blockKinds[index * rowCount + rowIndex] ?? null} />
+            </View>
+          ))}
+        </View>
+      ))}
       <View style={styles.legend}>
         {kinds.map((kind, index) => (
           <View key={kind} style={styles.legendItem}>

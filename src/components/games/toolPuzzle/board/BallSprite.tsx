@@ -1,0 +1,30 @@
+import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { BALL } from '../../../../domain/toolPuzzle/dimensions';
+import type { BoardPose } from '../../../../domain/toolPuzzle/types';
+import { Anchor, Sprite, usePointsPerMetre } from './Sprite';
+
+/** The ratio of the picture's size to the ball inside its transparent margin. */
+const MARGIN_RATIO = 1.18;
+
+interface BallSpriteProps {
+  pose: SharedValue<BoardPose>;
+}
+
+export function BallSprite({ pose }: BallSpriteProps) {
+  const scale = usePointsPerMetre();
+  const ballStyle = useAnimatedStyle(() => {
+    const { x, y, angle } = pose.value.ball;
+    return {
+      transform: [
+        { translateX: x * scale },
+        { translateY: -y * scale },
+        { rotate: `${-angle}rad` },
+      ],
+    };
+  });
+  return (
+    <Anchor testID="puzzle-ball" style={ballStyle}>
+      <Sprite image="props/ball" width={2 * BALL.radius * MARGIN_RATIO} />
+    </Anchor>
+  );
+}
