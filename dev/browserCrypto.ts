@@ -11,7 +11,7 @@ export function createBrowserCrypto(): CryptoService {
     createSha256() {
       const hash = sha256.create();
       return {
-        update: bytes => void hash.update(bytes),
+        update: bytes => hash.update(bytes),
         getHexDigest: () => bytesToHex(hash.digest()),
       };
     },

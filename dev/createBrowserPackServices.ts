@@ -11,6 +11,7 @@ declare global {
     packTools: {
       setFault(name: FaultName, isEnabled: boolean): void;
       listFiles(): Promise<string[]>;
+      getFileSize(path: string): Promise<number | null>;
       deletePath(path: string): Promise<void>;
     };
   }
@@ -26,6 +27,7 @@ export function createBrowserPackServices(): PackServices {
   window.packTools = {
     setFault: (name, isEnabled) => faultStore.setState({ [name]: isEnabled }),
     listFiles: fileSystem.listAllFiles,
+    getFileSize: fileSystem.getFileSize,
     deletePath: fileSystem.deletePath,
   };
   return {

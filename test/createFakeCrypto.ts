@@ -21,7 +21,7 @@ export function createFakeCrypto(seed = 1): CryptoService {
     createUuid: () => createUuidV4({ random: drawBytes() }),
     createSha256() {
       const hash = createHash('sha256');
-      return { update: bytes => void hash.update(bytes), getHexDigest: () => hash.digest('hex') };
+      return { update: bytes => hash.update(bytes), getHexDigest: () => hash.digest('hex') };
     },
   };
 }

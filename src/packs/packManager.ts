@@ -1,11 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import BUNDLED_CATALOG from '../content/packCatalog.json';
 import { hasErrorCode, type PackErrorCode } from '../services/packSource';
 import type { DocumentStore } from '../store/documentStore';
 import { fetchCatalog } from './fetchCatalog';
 import type { CatalogEntry } from './packCatalog';
 import { createPackRecord, findPackRecord, savePackRecord } from './packRecords';
+import { findKnownEntry, INITIAL_PACK_STATE, type PackState } from './packState';
 import { getPackDirectory, PACK_ROOT_DIRECTORY } from './packStorage';
 import { deleteUnreferencedFiles, reconcileRecords } from './reconcilePacks';
 import {
@@ -14,17 +14,6 @@ import {
   type PackServices,
   type TransferProgress,
 } from './transferPack';
-
-/** What the app knows about packs in this run. The installed versions are in the store. */
-export interface PackState {
-  /** The bundled entries, each replaced by the host's once it has answered. */
-  catalog: CatalogEntry[];
-  hostStatus: 'unknown' | 'online' | 'offline' | 'unavailable';
-  freeBytes: number | null;
-  transfers: Record<string, TransferProgress | undefined>;
-  /** Why the last transfer of each pack ended early. */
-  errorCodes: Record<string, PackErrorCode | undefined>;
-}
 
 /** No method rejects: every outcome is in `state` and in the stored records. */
 export interface PackManager {
@@ -55,13 +44,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
   const { services, store, queryClient } = options;
   const { fileSystem, packSource } = services;
   const appActivity = createStore(() => ({ isActive: true }));
-  const state = createStore<PackState>(() => ({
-    catalog: BUNDLED_CATALOG,
-    hostStatus: 'unknown',
-    freeBytes: null,
-    transfers: {},
-    errorCodes: {},
-  }));
+  const state = createStore(() => INITIAL_PACK_STATE);
   const jobsByPackId = new Map<string, TransferJob>();
   let runningTransfer: { packId: string; completion: Promise<unknown> } | undefined;
   /** Settles when all earlier work has ended. Transfers run one at a time. */
@@ -81,10 +64,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
   async function refreshCatalog(): Promise<CatalogEntry[]> {
     try {
       const entries = await fetchCatalog(queryClient, packSource, appActivity);
-      state.setState(({ catalog }) => ({
-        catalog: catalog.map(known => entries.find(({ id }) => id === known.id) ?? known),
-        hostStatus: 'online',
-      }));
+      state.setState({ hostCatalog: entries, hostStatus: 'online' });
       return entries;
     } catch (error) {
       state.setState({ hostStatus: hasErrorCode(error, 'offline') ? 'offline' : 'unavailable' });
@@ -117,7 +97,7 @@ export function createPackManager(options: PackManagerOptions): PackManager {
   }
 
   async function downloadPack(packId: string) {
-    const knownEntry = state.getState().catalog.find(({ id }) => id === packId);
+    const knownEntry = findKnownEntry(state.getState(), packId);
     if (knownEntry && !jobsByPackId.has(packId)) {
       const controller = new AbortController();
       const completion = queueTail.then(() => runTransfer(knownEntry, controller.signal));
@@ -149,7 +129,10 @@ export function createPackManager(options: PackManagerOptions): PackManager {
 
   async function reconcileStorage() {
     await reconcileRecords(fileSystem, store);
-    await deleteUnreferencedFiles(fileSystem, store);
+    // After a read error, a pack without a record may still have one in the storage.
+    if (!store.getState().hasReadError) {
+      await deleteUnreferencedFiles(fileSystem, store);
+    }
     await fileSystem.createDirectory(PACK_ROOT_DIRECTORY);
   }
 
