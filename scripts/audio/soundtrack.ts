@@ -50,7 +50,7 @@ async function renderMusic(soundtrack: Soundtrack, directory: string): Promise<F
 }
 
 async function measureLufs(wavPath: string): Promise<number> {
-  const options = '-nostats -af ebur128=framelog=quiet -f null -'.split(' ');
+  const options = '-nostats -af ebur128=framelog=verbose -f null -'.split(' ');
   const { stderr } = await runProgram('ffmpeg', ['-i', wavPath, ...options]);
   const lufs = stderr.match(/I:\s+(-?[\d.]+) LUFS/)?.[1];
   if (!lufs) {
