@@ -11,6 +11,7 @@ export const COLORS = {
   track: '#E4E3F2',
   border: '#C9C6E2',
   scrim: '#2B2A5A99',
+  scrimLight: '#2B2A5A40',
   launch: '#4DB2FA',
   highlight: '#FFC22E',
   link: '#155BC4',
@@ -48,6 +49,13 @@ export const CLAY_COLORS = {
   woodShade: '#D8964E',
   woodEdge: '#A9682C',
   steel: '#B9C6E2',
+} as const;
+
+export const TRAIL_COLORS = {
+  grass: '#6CC653',
+  sand: '#FCE7B4',
+  edge: '#E3BC7A',
+  dots: '#FFFFFF',
 } as const;
 
 /** One colour per kind of energy in videos, labs and replays. Each carries a white label. */

@@ -6,6 +6,15 @@ type ScreenLoaders = { [Name in RouteName]?: () => ComponentType<ScreenProps<Nam
 /** A screen's modules are evaluated when it first opens, which keeps them out of the launch. */
 export const SCREEN_LOADERS: ScreenLoaders = {
   Home: () => require('../components/home/HomeScreen').HomeScreen,
+  Learn: () => require('../components/learn/LearnScreen').LearnScreen,
+  Topic: () => require('../components/learn/TopicScreen').TopicScreen,
+  LessonChapter: () => require('../components/learn/LessonChapterScreen').LessonChapterScreen,
+  Quiz: () => require('../components/quiz/QuizScreen').QuizScreen,
+  QuizResult: () => require('../components/quiz/QuizResultScreen').QuizResultScreen,
+  Review: () => require('../components/quiz/ReviewScreen').ReviewScreen,
+  Games: () => require('../components/games/hub/GamesScreen').GamesScreen,
+  LevelMap: () => require('../components/games/hub/LevelMapScreen').LevelMapScreen,
+  QuizGame: () => require('../components/games/quizGame/QuizGameScreen').QuizGameScreen,
   Download: () => require('../components/packs/DownloadScreen').DownloadScreen,
   Glossary: () => require('../components/glossary/GlossaryScreen').GlossaryScreen,
   GlossaryEntry: () => require('../components/glossary/GlossaryEntryScreen').GlossaryEntryScreen,

@@ -12,8 +12,9 @@ export interface ScreenLayoutProps {
   /**
    * `scroll` and `fixed` put the children in a centred column inside the safe area.
    * `bleed` gives them all the space under the top bar, for lists that pad themselves.
+   * `none` leaves that space to the underlay.
    */
-  layout?: 'scroll' | 'fixed' | 'bleed';
+  layout?: 'scroll' | 'fixed' | 'bleed' | 'none';
   /** Stays under the scrolling content. */
   footer?: ReactNode;
   /** Drawn over the scene and under everything else, edge to edge. */

@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+import type { OnLoadData, OnProgressData, VideoRef } from 'react-native-video';
+import type { VideoPosition } from '../domain/videoProgress';
+import type { VideoTimeline } from '../types/content';
+import { useIsScreenActive } from './useIsScreenActive';
+import { usePositionSaving } from './usePositionSaving';
+
+interface PlaybackOptions {
+  timeline: VideoTimeline;
+  /** Read once, at mount. */
+  startSec: number;
+  isAutoPlaying?: boolean;
+  onSavePosition?: (position: VideoPosition) => void;
+}
+
+export type VideoPlayback = ReturnType<typeof useVideoPlayback>;
+
+/** The state of one video. The native player follows it, and never decides to play by itself. */
+export function useVideoPlayback({
+  timeline,
+  startSec,
+  isAutoPlaying = false,
+  onSavePosition,
+}: PlaybackOptions) {
+  const videoRef = useRef<VideoRef>(null);
+  const isScreenActive = useIsScreenActive();
+  const [position, setPosition] = useState({
+    positionSec: startSec,
+    durationSec: timeline.durationSec,
+  });
+  const [phase, setPhase] = useState<'paused' | 'playing' | 'ended'>(
+    isAutoPlaying ? 'playing' : 'paused',
+  );
+  const isPlaying = phase === 'playing';
+  usePositionSaving(position, isPlaying, onSavePosition);
+
+  // Otherwise the native player resumes on its own in the foreground, and stays audible when covered.
+  if (isPlaying && !isScreenActive) {
+    setPhase('paused');
+  }
+
+  function setPositionSec(positionSec: number): void {
+    setPosition(current => ({ ...current, positionSec }));
+  }
+
+  function seekTo(positionSec: number): void {
+    videoRef.current?.seek(positionSec);
+    setPositionSec(positionSec);
+    setPhase(current => {
+      if (positionSec >= position.durationSec) {
+        return 'ended';
+      }
+      return current === 'ended' ? 'paused' : current;
+    });
+  }
+
+  function playFrom(positionSec: number): void {
+    seekTo(positionSec);
+    setPhase('playing');
+  }
+
+  return {
+    ...position,
+    timeline,
+    videoRef,
+    isPlaying,
+    hasEnded: phase === 'ended',
+    play: () => (phase === 'ended' ? playFrom(0) : setPhase('playing')),
+    pause: () => setPhase(current => (current === 'playing' ? 'paused' : current)),
+    seekTo,
+    playFrom,
+    handleLoad: ({ duration }: OnLoadData) =>
+      setPosition(current => ({ ...current, durationSec: duration })),
+    handleProgress({ currentTime }: OnProgressData) {
+      // A paused player can still report the position from before a seek.
+      if (isPlaying) {
+        setPositionSec(currentTime);
+      }
+    },
+    handleEnd() {
+      setPhase('ended');
+      setPosition(current => ({ ...current, positionSec: current.durationSec }));
+    },
+  };
+}
