@@ -1,5 +1,6 @@
 // Usage: npm run render:art -- [name prefix ...] [--sheet <output.png>]
 import { parseArgs } from 'node:util';
+import { writeLauncherImages } from '../native/launcherImages';
 import { ART_DIRECTORY } from '../paths';
 import { listFileNames, writeAppImage, writeImageIndex } from './appImages';
 import { writeContactSheet } from './contactSheet';
@@ -35,6 +36,9 @@ async function renderSelectedArt(): Promise<void> {
     }
   }
   await writeImageIndex();
+  if (prefixes.length === 0 || artNames.some(name => name.startsWith('launcher/'))) {
+    await writeLauncherImages();
+  }
 
   if (values.sheet) {
     const columnCount = Math.ceil(Math.sqrt(images.length));
