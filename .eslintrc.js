@@ -25,6 +25,15 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
     'react-hooks/exhaustive-deps': 'error',
     'no-void': ['error', { allowAsStatement: true }],
+    'no-restricted-imports': [
+      'error',
+      { name: 'lodash-es', message: 'Import one function: lodash-es/<name>.' },
+      ...['zod', 'zod/mini'].map(name => ({
+        name,
+        message:
+          'Import zod/v3: Metro would bundle every locale of Zod 4, about 200 KB of bytecode.',
+      })),
+    ],
     'import/no-restricted-paths': [
       'error',
       {

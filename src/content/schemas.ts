@@ -1,53 +1,54 @@
 // Only tests import this module: bundled content is validated before release, not at launch.
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const LESSON_CHAPTER_COUNT = 6;
 
-const text = z.string().check(z.regex(/^\S(.*\S)?$/s, 'Expected non-empty, trimmed text'));
-const topicId = z.string().check(z.regex(/^t\d+$/));
-const experimentId = z.string().check(z.regex(/^e\d+$/));
-const order = z.int().check(z.positive());
-const seconds = z.number().check(z.nonnegative());
-const textList = z.array(text).check(z.minLength(1));
+const strictObject = <Shape extends z.ZodRawShape>(shape: Shape) => z.object(shape).strict();
 
-export const topicSchema = z.strictObject({
+const text = z.string().regex(/^\S(.*\S)?$/s, 'Expected non-empty, trimmed text');
+const topicId = z.string().regex(/^t\d+$/);
+const experimentId = z.string().regex(/^e\d+$/);
+const order = z.number().int().positive();
+const seconds = z.number().nonnegative();
+const textList = z.array(text).min(1);
+
+export const topicSchema = strictObject({
   id: topicId,
   order,
   title: text,
-  shortTitle: text.check(z.maxLength(7)),
+  shortTitle: text.max(7),
   animationAsset: text,
-  packId: z.string().check(z.regex(/^pack-\d+$/)),
+  packId: z.string().regex(/^pack-\d+$/),
   image: text,
   tint: z.enum(['yellow', 'mint', 'violet', 'pink', 'sky']),
   takeaway: text,
   advancedNotes: textList,
-  ideas: z
-    .array(z.strictObject({ title: text, parentQuestion: text }))
-    .check(z.length(LESSON_CHAPTER_COUNT)),
+  ideas: z.array(strictObject({ title: text, parentQuestion: text })).length(LESSON_CHAPTER_COUNT),
 });
 
 const quizQuestionFields = {
   id: text,
   topicId,
-  prompt: text.check(z.maxLength(45)),
+  prompt: text.max(45),
   explanation: text,
   image: text,
-  chapterIndex: z.int().check(z.nonnegative(), z.lt(LESSON_CHAPTER_COUNT)),
+  chapterIndex: z.number().int().nonnegative().lt(LESSON_CHAPTER_COUNT),
 };
 
 export const quizQuestionSchema = z.discriminatedUnion('type', [
-  z.strictObject({ ...quizQuestionFields, type: z.literal('ox'), answer: z.enum(['O', 'X']) }),
-  z.strictObject({
+  strictObject({ ...quizQuestionFields, type: z.literal('ox'), answer: z.enum(['O', 'X']) }),
+  strictObject({
     ...quizQuestionFields,
     type: z.literal('word'),
-    answer: z.string().check(z.regex(/^[가-힣]( ?[가-힣]){0,5}$/, 'Expected 1 to 6 syllables')),
+    answer: z.string().regex(/^[가-힣]( ?[가-힣]){0,5}$/, 'Expected 1 to 6 syllables'),
     distractors: z
-      .array(z.string().check(z.regex(/^[가-힣]$/, 'Expected one syllable')))
-      .check(z.minLength(3), z.maxLength(5)),
+      .array(z.string().regex(/^[가-힣]$/, 'Expected one syllable'))
+      .min(3)
+      .max(5),
   }),
 ]);
 
-export const experimentSchema = z.strictObject({
+export const experimentSchema = strictObject({
   id: experimentId,
   order,
   title: text,
@@ -57,30 +58,31 @@ export const experimentSchema = z.strictObject({
   image: text,
   adultRole: z.enum(['none', 'required', 'performs']),
   safetyNote: text,
-  prediction: z.strictObject({
+  prediction: strictObject({
     question: text,
     choices: z
-      .array(z.strictObject({ label: text, response: text }))
-      .check(z.minLength(2), z.maxLength(3)),
-    correctChoiceIndex: z.int().check(z.nonnegative()),
+      .array(strictObject({ label: text, response: text }))
+      .min(2)
+      .max(3),
+    correctChoiceIndex: z.number().int().nonnegative(),
   }),
-  summary: z.strictObject({ materials: textList, steps: textList, principle: text }),
+  summary: strictObject({ materials: textList, steps: textList, principle: text }),
 });
 
-export const videoTimelineSchema = z.strictObject({
+export const videoTimelineSchema = strictObject({
   id: z.union([topicId, experimentId]),
   durationSec: seconds,
-  chapters: z.array(z.strictObject({ title: text, startSec: seconds })).check(z.minLength(1)),
+  chapters: z.array(strictObject({ title: text, startSec: seconds })).min(1),
   cues: z
     .array(
-      z.strictObject({
+      strictObject({
         startSec: seconds,
         endSec: seconds,
         speaker: z.enum(['degul', 'jjirit', 'owl', 'adult']),
         text,
       }),
     )
-    .check(z.minLength(1)),
+    .min(1),
   predictionSec: seconds,
 });
 
@@ -91,16 +93,16 @@ const glossaryFields = {
   body: text,
   image: text,
   topicId,
-  relatedIds: z.array(text).check(z.minLength(2)),
-  aliases: z.array(text).check(z.minLength(1)),
+  relatedIds: z.array(text).min(2),
+  aliases: z.array(text).min(1),
 };
 
 export const glossaryEntrySchema = z.discriminatedUnion('kind', [
-  z.strictObject({
+  strictObject({
     ...glossaryFields,
     kind: z.literal('term'),
     example: text,
     advancedNote: z.optional(text),
   }),
-  z.strictObject({ ...glossaryFields, kind: z.enum(['scientist', 'story']), takeaway: text }),
+  strictObject({ ...glossaryFields, kind: z.enum(['scientist', 'story']), takeaway: text }),
 ]);

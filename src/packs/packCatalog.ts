@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { MAX_CATALOG_ENTRY_COUNT, MAX_PACK_BYTES } from '../config/packs';
 import { PackError } from '../services/packSource';
 
@@ -10,18 +10,18 @@ const CHECKSUM_PATTERN = /^[0-9a-f]{64}$/;
 const RELATIVE_URL_PATTERN = /^\w[\w.-]{0,199}(\/\w[\w.-]{0,199}){0,7}$/;
 
 const catalogEntrySchema = z.object({
-  id: z.string().check(z.regex(PACK_ID_PATTERN)),
-  title: z.string().check(z.minLength(1), z.maxLength(MAX_TITLE_LENGTH)),
-  version: z.int().check(z.positive()),
-  sizeBytes: z.int().check(z.positive(), z.lte(MAX_PACK_BYTES)),
-  checksum: z.string().check(z.regex(CHECKSUM_PATTERN)),
-  url: z.string().check(z.regex(RELATIVE_URL_PATTERN)),
+  id: z.string().regex(PACK_ID_PATTERN),
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  version: z.number().int().safe().positive(),
+  sizeBytes: z.number().int().positive().lte(MAX_PACK_BYTES),
+  checksum: z.string().regex(CHECKSUM_PATTERN),
+  url: z.string().regex(RELATIVE_URL_PATTERN),
 });
 
-const catalogSchema = z.array(catalogEntrySchema).check(
-  z.maxLength(MAX_CATALOG_ENTRY_COUNT),
-  z.refine(entries => new Set(entries.map(({ id }) => id)).size === entries.length, 'Duplicate id'),
-);
+const catalogSchema = z
+  .array(catalogEntrySchema)
+  .max(MAX_CATALOG_ENTRY_COUNT)
+  .refine(entries => new Set(entries.map(({ id }) => id)).size === entries.length, 'Duplicate id');
 
 export type CatalogEntry = z.infer<typeof catalogEntrySchema>;
 

@@ -1,17 +1,17 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import type { DocumentName, Documents } from '../types/records';
 
-const count = z.int().check(z.nonnegative());
-const percentage = z.int().check(z.gte(0), z.lte(100));
+const count = z.number().int().safe().nonnegative();
+const percentage = z.number().int().gte(0).lte(100);
 
-export const DOCUMENT_SCHEMAS: { [Name in DocumentName]: z.ZodMiniType<Documents[Name]> } = {
+export const DOCUMENT_SCHEMAS: { [Name in DocumentName]: z.ZodType<Documents[Name]> } = {
   topicProgress: z.array(
     z.object({
       topicId: z.string(),
       animationWatched: z.boolean(),
       oxBest: percentage,
       wordBest: percentage,
-      stars: z.int().check(z.gte(0), z.lte(3)),
+      stars: z.number().int().gte(0).lte(3),
       updatedAt: z.string(),
       lastPositionSec: count,
     }),
@@ -75,7 +75,7 @@ export const DOCUMENT_SCHEMAS: { [Name in DocumentName]: z.ZodMiniType<Documents
       version: count,
       sizeBytes: count,
       status: z.enum(['absent', 'downloading', 'ready', 'failed']),
-      progress: z.number().check(z.gte(0), z.lte(1)),
+      progress: z.number().gte(0).lte(1),
       localPath: z.nullable(z.string()),
       checksum: z.string(),
     }),

@@ -1,5 +1,5 @@
 // Each content test checks one rule over all records and expects an empty list of violations.
-import type { ZodMiniType } from 'zod/mini';
+import type { ZodType } from 'zod/v3';
 import { IMAGE_LOADERS } from '../../assets/images';
 
 interface Identified {
@@ -15,7 +15,7 @@ export function findInvalidIds<Item extends Identified>(
 }
 
 /** Returns one `<id>.<field>: <message>` line for each violation of `schema`. */
-export function findSchemaErrors(records: readonly Identified[], schema: ZodMiniType): string[] {
+export function findSchemaErrors(records: readonly Identified[], schema: ZodType): string[] {
   return records.flatMap(record => {
     const issues = schema.safeParse(record).error?.issues ?? [];
     return issues.map(issue => `${[record.id, ...issue.path].join('.')}: ${issue.message}`);
