@@ -12,7 +12,7 @@ interface DialogProps extends EmptyStateProps {
 
 /** A modal question. It is visible while it is mounted. */
 export function Dialog({ onRequestClose, ...contentProps }: DialogProps) {
-  const { insets } = useScreenGeometry();
+  const { insets, isTablet } = useScreenGeometry();
   const padding = {
     paddingTop: insets.top + SPACING.sm,
     paddingBottom: insets.bottom + SPACING.lg,
@@ -23,7 +23,9 @@ export function Dialog({ onRequestClose, ...contentProps }: DialogProps) {
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      supportedOrientations={
+        isTablet ? ['portrait', 'portrait-upside-down', 'landscape'] : ['portrait']
+      }
       onRequestClose={onRequestClose}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={[styles.content, padding]}>
