@@ -57,7 +57,7 @@ function createListItem(
     isDownloadable,
     sizeBytes: isCurrent ? record.sizeBytes : entry.sizeBytes,
     downloadedBytes,
-    percent: Math.floor((100 * downloadedBytes) / entry.sizeBytes),
+    percent: Math.min(100, Math.floor((100 * downloadedBytes) / entry.sizeBytes)),
     missingStorageBytes: isDownloadable ? Math.max(0, storageDeficit) : 0,
     errorCode: isErrorObsolete ? undefined : errorCode,
   };

@@ -39,7 +39,7 @@ function makeSlow({ packSource }: FakeServices) {
 test('lists the bundled packs with their sizes on a first launch offline', async () => {
   await renderScreen({ prepare: makeOffline });
 
-  expect(screen.getAllByText(/^\d+ MB$/)).toHaveLength(4);
+  expect(screen.getAllByText(/^\d videos · \d+ MB$/)).toHaveLength(4);
   expect(screen.getByText(OFFLINE_MESSAGE)).toBeTruthy();
 });
 
@@ -157,6 +157,14 @@ describe('the highlighted pack', () => {
     await renderScreen({ highlightedPackId: 'pack-3' });
 
     expect(getCard('pack-3').getByText('Download this one to unlock it')).toBeTruthy();
+  });
+
+  test('is the first that Download all requests', async () => {
+    const { packSource } = await renderScreen({ highlightedPackId: 'pack-3' });
+
+    await pressButton('Download all');
+
+    expect(packSource.requestedRanges[0]?.url).toMatch(/^pack-3/);
   });
 
   test('leads back to the previous screen once it is ready', async () => {

@@ -23,12 +23,16 @@ export function DownloadMainButton(props: DownloadMainButtonProps) {
   }
   if (remainingPacks.length > 0 && !isOffline) {
     const totalBytes = remainingPacks.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+    const highlightedFirst = [
+      ...remainingPacks.filter(({ id }) => id === highlightedPackId),
+      ...remainingPacks.filter(({ id }) => id !== highlightedPackId),
+    ];
     return (
       <Button
         testID="pack-download-all"
-        icon="cloud-download"
+        icon="download-outline"
         label={t('packs.actions.downloadAll', { size: formatMegabytes(totalBytes) })}
-        onPress={() => remainingPacks.forEach(({ id }) => onDownload(id))}
+        onPress={() => highlightedFirst.forEach(({ id }) => onDownload(id))}
       />
     );
   }

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import { usePackList } from '../../hooks/usePackList';
+import { useScreenGeometry } from '../../hooks/useScreenGeometry';
 import type { ScreenProps } from '../../navigation/routes';
 import type { PackListItem } from '../../packs/packListItems';
 import { ConfirmDialog } from '../common/ConfirmDialog';
@@ -13,14 +14,15 @@ import { DownloadMainButton } from './DownloadMainButton';
 import { HostNotice } from './HostNotice';
 import { PackCard } from './PackCard';
 
-/** The space that stays above a highlighted card, enough for the greeting above the first one. */
-const HIGHLIGHT_TOP_MARGIN = 130;
+/** The top bar and the footer, which take their height from the scrolling area. */
+const BARS_HEIGHT = 170;
 
 export function DownloadScreen({ route }: ScreenProps<'Download'>) {
   const { t } = useTranslation();
   const { packs, hostStatus, downloadPack, cancelDownload, deletePack, refreshStatus } =
     usePackList();
   const [packToDelete, setPackToDelete] = useState<PackListItem | null>(null);
+  const { height, insets } = useScreenGeometry();
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
   const highlightedPackId = route.params?.highlightedPackId;
@@ -29,9 +31,9 @@ export function DownloadScreen({ route }: ScreenProps<'Download'>) {
   function scrollToCardOnce({ nativeEvent }: LayoutChangeEvent) {
     if (!hasScrolledRef.current) {
       hasScrolledRef.current = true;
-      scrollViewRef.current?.scrollTo({
-        y: Math.max(0, nativeEvent.layout.y - HIGHLIGHT_TOP_MARGIN),
-      });
+      const cardBottom = nativeEvent.layout.y + nativeEvent.layout.height;
+      const visibleHeight = height - insets.top - insets.bottom - BARS_HEIGHT;
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, cardBottom - visibleHeight) });
     }
   }
 

@@ -9,6 +9,7 @@ import { IconTile } from '../common/IconTile';
 import { RoundButton } from '../common/RoundButton';
 import { Tag } from '../common/Tag';
 import { Typography } from '../common/Typography';
+import { formatMegabytes } from './formatMegabytes';
 import { PackDownloadButton } from './PackDownloadButton';
 import { PackNotices } from './PackNotices';
 import { PackProgress } from './PackProgress';
@@ -29,6 +30,7 @@ interface PackCardProps {
 export function PackCard({ pack, isHighlighted, onDownload, onCancel, onDelete }: PackCardProps) {
   const { t } = useTranslation();
   const { id, title, status } = pack;
+  const videoCount = getPackTopics(id).length + getPackExperiments(id).length;
   const downloadButton = <PackDownloadButton pack={pack} onPress={onDownload} />;
   usePackOutcomeFeedback(pack);
 
@@ -43,10 +45,7 @@ export function PackCard({ pack, isHighlighted, onDownload, onCancel, onDelete }
           <View accessible style={styles.text}>
             <Typography variant="row">{title}</Typography>
             <Typography variant="caption" color="textMuted">
-              {t('packs.contents', {
-                lessonCount: getPackTopics(id).length,
-                experimentCount: getPackExperiments(id).length,
-              })}
+              {t('packs.contents', { videoCount, size: formatMegabytes(pack.sizeBytes) })}
             </Typography>
             <PackStatusLine pack={pack} />
           </View>

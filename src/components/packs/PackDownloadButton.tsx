@@ -26,8 +26,8 @@ export function PackDownloadButton({ pack, onPress }: PackDownloadButtonProps) {
       testID={`pack-download-${pack.id}`}
       label={label}
       accessibilityLabel={`${label}: ${pack.title}`}
-      icon={actionName === 'download' ? 'arrow-down' : undefined}
-      variant={actionName === 'retry' ? 'primary' : 'secondary'}
+      icon={actionName === 'retry' ? 'refresh' : 'arrow-down'}
+      variant="secondary"
       disabled={pack.missingStorageBytes > 0}
       onPress={onPress}
       style={!pack.isInstalled && styles.wrapping}

@@ -10,6 +10,8 @@ const STATUS_MARKS: Partial<Record<PackListItem['status'], { icon: IconName; col
   {
     ready: { icon: 'checkmark-circle', color: 'success' },
     failed: { icon: 'alert-circle', color: 'error' },
+    downloading: { icon: 'arrow-down-circle', color: 'link' },
+    installing: { icon: 'shield-checkmark', color: 'link' },
     queued: { icon: 'time', color: 'link' },
   };
 
@@ -20,31 +22,18 @@ interface PackStatusLineProps {
 export function PackStatusLine({ pack }: PackStatusLineProps) {
   const { t } = useTranslation();
   const mark = STATUS_MARKS[pack.status];
-  const size = formatMegabytes(pack.sizeBytes);
 
   return (
     <View style={styles.line}>
-      <View style={styles.status}>
-        {mark && <Icon name={mark.icon} size={18} color={mark.color} />}
-        <Typography
-          variant={mark ? 'captionBold' : 'caption'}
-          color={mark?.color ?? 'textMuted'}
-          style={styles.label}
-        >
-          {t(`packs.status.${pack.status}`)}
-        </Typography>
-      </View>
-      <Typography variant="caption" color="textMuted">
-        {pack.status === 'downloading'
-          ? t('packs.partialSize', { downloaded: formatMegabytes(pack.downloadedBytes), size })
-          : t('packs.size', { size })}
+      {mark && <Icon name={mark.icon} size={18} color={mark.color} />}
+      <Typography variant="captionBold" color={mark?.color ?? 'textMuted'} style={styles.label}>
+        {t(`packs.status.${pack.status}`, { size: formatMegabytes(pack.downloadedBytes) })}
       </Typography>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
-  status: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   label: { flexShrink: 1 },
 });
