@@ -1,4 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
+// Declares `window.packTools`.
+import type {} from '../dev/createBrowserPackServices';
 import { CHUNK_BYTES } from '../src/config/packs';
 import { getTopic } from '../src/content/topics';
 import { downloadPack, waitUntilPackIsReady } from './downloadPack';
