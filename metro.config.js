@@ -13,9 +13,29 @@ config.resolver.blockList = [
   ),
 ];
 
-// Inline requires defer each module's evaluation to its first use, which shortens the launch.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
-});
+const packHostUrl = process.env.EXPO_PUBLIC_PACK_HOST_URL;
+
+// The URL is compiled into a release, so cached modules must not outlive a change to it.
+if (packHostUrl) {
+  config.cacheVersion = packHostUrl;
+}
+
+function assertHttpsPackHost() {
+  if (!packHostUrl?.startsWith('https://') || !URL.canParse(packHostUrl)) {
+    throw new Error(
+      `A release build needs an HTTPS URL: EXPO_PUBLIC_PACK_HOST_URL=${packHostUrl ?? ''}. ` +
+        'See docs/releasing.md.',
+    );
+  }
+}
+
+config.transformer.getTransformOptions = async (_entryFiles, { dev, platform }) => {
+  // Gradle, Xcode and `npm run bundle` all pass through here.
+  if (!dev && (platform === 'android' || platform === 'ios')) {
+    assertHttpsPackHost();
+  }
+  // Inline requires defer each module's evaluation to its first use, which shortens the launch.
+  return { transform: { experimentalImportSupport: true, inlineRequires: true } };
+};
 
 module.exports = config;
