@@ -98,6 +98,7 @@ export const PROGRESS_GRADIENTS = {
   green: ['#74DC7C', '#35B44A'],
   blue: ['#6DB8FF', '#2F86F0'],
   yellow: ['#FFE36E', '#FFC22E'],
+  red: ['#FF8A80', '#D43A3F'],
 } as const;
 
 export const SHADOWS = {

@@ -20,4 +20,6 @@ export const SCREEN_LOADERS: ScreenLoaders = {
   GlossaryEntry: () => require('../components/glossary/GlossaryEntryScreen').GlossaryEntryScreen,
   Favourites: () => require('../components/favourites/FavouritesScreen').FavouritesScreen,
   ToolPuzzle: () => require('../components/games/toolPuzzle/ToolPuzzleScreen').ToolPuzzleScreen,
+  CandyToss: () => require('../components/games/candyToss/CandyTossScreen').CandyTossScreen,
+  Balloon: () => require('../components/games/balloon/BalloonScreen').BalloonScreen,
 };

@@ -1,0 +1,112 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { CLAY_COLORS, COLORS, RADII } from '../../../config/theme';
+import { replayFlight } from '../../../domain/balloon/flight';
+import { getSpinRad, OBSTACLE_SHAPES } from '../../../domain/balloon/hitAreas';
+import type { BalloonObstacle } from '../../../domain/balloon/types';
+import { getPositionAt, getWave } from '../../../domain/oscillation';
+import { ClayImage } from '../../common/ClayImage';
+import { getBoxStyle, getTranslation, ORIGIN } from '../shared/viewport';
+import { OBSTACLE_IMAGES } from './obstacleImages';
+import type { BalloonPieceProps } from './pieceProps';
+
+/** The landing pad is at the centre of the island's picture. */
+const ISLAND_SIZE = { width: 4.6, height: 3.68 };
+const GOAL_GLOW_SIZE = 5;
+const SIGNPOST_SIZE = 1.4;
+const SIGNPOST_OFFSET = 1.6;
+const FLUTTER = { amplitudeRad: 0.1, periodSec: 0.9 };
+const ROUTE_DOT = { size: 0.26, stepInterval: 24, heightAboveBasket: 0.5 };
+
+interface ObstacleViewProps extends BalloonPieceProps {
+  obstacle: BalloonObstacle;
+}
+
+function ObstacleView({ game, viewport, obstacle }: ObstacleViewProps) {
+  const { flight } = game;
+  const { size } = OBSTACLE_SHAPES[obstacle.kind];
+  const flutterRad =
+    obstacle.kind === 'bird' || obstacle.kind === 'kite' ? FLUTTER.amplitudeRad : 0;
+  const poseStyle = useAnimatedStyle(() => {
+    const { timeSec } = flight.value;
+    const rotationRad =
+      getSpinRad(obstacle.kind, timeSec) + flutterRad * getWave(timeSec, FLUTTER.periodSec);
+    return {
+      transform: [
+        ...getTranslation(viewport, getPositionAt(obstacle, timeSec)),
+        { rotate: `${rotationRad}rad` },
+      ],
+    };
+  });
+  return (
+    <Animated.View style={[getBoxStyle(viewport, ORIGIN, size), poseStyle]}>
+      <ClayImage name={OBSTACLE_IMAGES[obstacle.kind]} size={size * viewport.scale} />
+    </Animated.View>
+  );
+}
+
+/** The path of the basket in the level's solution. */
+function SafeRoute({ config, viewport }: BalloonPieceProps) {
+  const points = useMemo(
+    () =>
+      replayFlight(config, config.solutionSec).filter(
+        (state, index) => state.phase === 'flying' && index % ROUTE_DOT.stepInterval === 0,
+      ),
+    [config],
+  );
+  return points.map(({ x, y }, index) => {
+    const center = { x, y: y + ROUTE_DOT.heightAboveBasket };
+    const box = getBoxStyle(viewport, center, ROUTE_DOT.size);
+    return <View key={index} testID="route-dot" style={[styles.dot, box]} />;
+  });
+}
+
+interface CourseProps extends BalloonPieceProps {
+  hasSafeRoute: boolean;
+}
+
+/** Everything that has a position in the level, scrolled by the balloon's progress. */
+export function Course({ hasSafeRoute, ...pieceProps }: CourseProps) {
+  const { config, game, viewport } = pieceProps;
+  const { flight } = game;
+  const scrollStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -flight.value.x * viewport.scale }],
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
+      {[0, config.checkpointX].map(x => (
+        <ClayImage
+          key={x}
+          name="games/balloon/signpost"
+          style={getBoxStyle(
+            viewport,
+            { x: x + SIGNPOST_OFFSET, y: SIGNPOST_SIZE / 2 },
+            SIGNPOST_SIZE,
+          )}
+        />
+      ))}
+      <ClayImage
+        name="games/shared/glow"
+        style={getBoxStyle(viewport, config.goal, GOAL_GLOW_SIZE)}
+      />
+      <ClayImage
+        name="games/balloon/island"
+        style={getBoxStyle(viewport, config.goal, ISLAND_SIZE.width, ISLAND_SIZE.height)}
+      />
+      {hasSafeRoute && <SafeRoute {...pieceProps} />}
+      {config.obstacles.map((obstacle, index) => (
+        <ObstacleView key={index} {...pieceProps} obstacle={obstacle} />
+      ))}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: {
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: COLORS.surface,
+    backgroundColor: CLAY_COLORS.orange,
+  },
+});

@@ -1,0 +1,84 @@
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import type { ImageName } from '../../../types/content';
+import { TileRow } from '../shared/TileRow';
+import type { BalloonPieceProps } from './pieceProps';
+
+const TILE_WIDTH = 16;
+const NIGHT_CLOUD_OPACITY = 0.16;
+const DAY_CLOUD_OPACITY = 0.7;
+
+interface ParallaxLayerProps extends BalloonPieceProps {
+  image: ImageName;
+  /** The altitude of the picture's upper edge, and its height, in metres. */
+  top: number;
+  height: number;
+  /** The layer's speed as a fraction of the ground's. */
+  speedFraction: number;
+  opacity?: number;
+}
+
+function ParallaxLayer({ game, viewport, speedFraction, opacity, ...layer }: ParallaxLayerProps) {
+  const { flight } = game;
+  const { scale, origin, width } = viewport;
+  const scrollStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: -((flight.value.x * speedFraction) % TILE_WIDTH) * scale }],
+  }));
+  const box = {
+    top: origin.y - layer.top * scale,
+    width: width + TILE_WIDTH * scale,
+    height: layer.height * scale,
+  };
+  return (
+    <Animated.View style={[styles.layer, box, { opacity }, scrollStyle]}>
+      <TileRow
+        image={layer.image}
+        tileWidth={TILE_WIDTH * scale}
+        tileHeight={box.height}
+        width={box.width}
+        top={0}
+      />
+    </Animated.View>
+  );
+}
+
+export function Scenery(props: BalloonPieceProps) {
+  const { scenery } = props.config;
+  return (
+    <>
+      <ParallaxLayer
+        {...props}
+        image="games/balloon/clouds"
+        top={11.5}
+        height={6}
+        speedFraction={0.1}
+        opacity={scenery === 'snow' ? NIGHT_CLOUD_OPACITY : DAY_CLOUD_OPACITY}
+      />
+      <ParallaxLayer
+        {...props}
+        image={`games/balloon/${scenery}-far`}
+        top={4.9}
+        height={5}
+        speedFraction={0.2}
+      />
+      <ParallaxLayer
+        {...props}
+        image={`games/balloon/${scenery}-near`}
+        top={2.6}
+        height={3}
+        speedFraction={0.5}
+      />
+      <ParallaxLayer
+        {...props}
+        image={`games/balloon/${scenery}-ground`}
+        top={0.65}
+        height={5}
+        speedFraction={1}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', left: 0 },
+});
