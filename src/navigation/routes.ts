@@ -14,7 +14,7 @@ export type RouteParams = {
   QuizResult: { topicId: string; type: QuizType; outcomes: boolean[] };
   Review: undefined;
   Lab: { topicId: string };
-  Experiments: { topicId: string } | undefined;
+  Experiments: { topicId?: string } | undefined;
   Experiment: { experimentId: string };
   Glossary: undefined;
   GlossaryEntry: { entryId: string };

@@ -6,6 +6,9 @@ type ScreenLoaders = { [Name in RouteName]?: () => ComponentType<ScreenProps<Nam
 /** A screen's modules are evaluated when it first opens, which keeps them out of the launch. */
 export const SCREEN_LOADERS: ScreenLoaders = {
   Home: () => require('../components/home/HomeScreen').HomeScreen,
+  Experiments: () => require('../components/experiments/ExperimentsScreen').ExperimentsScreen,
+  Experiment: () => require('../components/experiments/ExperimentScreen').ExperimentScreen,
+  Parent: () => require('../components/parent/ParentScreen').ParentScreen,
   Learn: () => require('../components/learn/LearnScreen').LearnScreen,
   Topic: () => require('../components/learn/TopicScreen').TopicScreen,
   LessonChapter: () => require('../components/learn/LessonChapterScreen').LessonChapterScreen,
