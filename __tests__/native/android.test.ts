@@ -102,7 +102,9 @@ describe('privacy', () => {
 
 describe('activity', () => {
   it('installs the screen fragment factory before restoring state', () => {
-    expect(mainActivity).toMatch(/= RNScreensFragmentFactory\(\)\s+super\.onCreate\(/);
+    expect(mainActivity).toMatch(
+      /fragmentFactory = RNScreensFragmentFactory\(\)\s+super\.onCreate\(/,
+    );
   });
 
   it('survives the rotation to full-screen video', () => {

@@ -3,6 +3,8 @@ import { LicenseList } from '../../../src/components/parent/LicenseList';
 
 jest.mock('../../../src/hooks/useFeedback', () => ({ useFeedback: () => jest.fn() }));
 
+jest.useFakeTimers();
+
 const JUA_COPYRIGHT_PATTERN = /The Jua Project Authors/;
 
 function pressJuaNotice() {
