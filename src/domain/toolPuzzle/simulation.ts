@@ -110,7 +110,9 @@ export function createSimulation(
       machines.forEach(machine => machine.prepareStep());
       world.step(TIME_STEP_SEC);
       stepCount += 1;
-      restStepCount = frame.energy.kinetic < REST_ENERGY_J ? restStepCount + 1 : 0;
+      // A ball that the wind holds against a wall can move again when the battery is flat.
+      const isAtRest = frame.energy.kinetic < REST_ENERGY_J && frame.workingTool !== 'fan';
+      restStepCount = isAtRest ? restStepCount + 1 : 0;
       frame = captureFrame();
       frames.push(frame);
       return frame;

@@ -80,7 +80,12 @@ export function EnergyReplay({ frames, pose, layout, onClose }: EnergyReplayProp
 }
 
 const styles = StyleSheet.create({
-  panel: { position: 'absolute', justifyContent: 'space-between', padding: SPACING.md },
+  panel: {
+    position: 'absolute',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   controls: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   slider: { flex: 1 },
 });

@@ -17,6 +17,8 @@ import { getRectangleCentre, type StageLayout } from './stageLayout';
 import { useCardDrag } from './useCardDrag';
 
 interface PuzzleStageProps {
+  /** Null when the screen has no room for it. */
+  title: string | null;
   session: PuzzleSession;
   pose: SharedValue<BoardPose>;
   layout: StageLayout;
@@ -26,6 +28,7 @@ interface PuzzleStageProps {
 
 /** The board and its controls, all positioned by `layout` in one coordinate system. */
 export function PuzzleStage({
+  title,
   session,
   pose,
   layout,
@@ -49,6 +52,7 @@ export function PuzzleStage({
   return (
     <>
       <PuzzleBoard
+        title={title}
         session={session}
         pose={pose}
         layout={layout}
@@ -84,8 +88,9 @@ export function PuzzleStage({
             slotIndex={slotIndex}
             slots={layout.slots}
             placement={findPlacement(placements, slotIndex)}
+            hasFlipBadge={placements.at(-1)?.slotIndex === slotIndex}
             isInviting={heldTool !== null}
-            isHinted={hint?.slotIndices.includes(slotIndex) ?? false}
+            hint={hint}
             drag={drag}
             onTap={() => onAction({ type: 'tapSlot', slotIndex })}
           />

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { COLORS, RADII, SHADOWS } from '../../../config/theme';
 import { PUZZLE_COLORS } from '../../../config/toolPuzzleColors';
+import type { Hint } from '../../../domain/toolPuzzle/hints';
+import { findPlacement } from '../../../domain/toolPuzzle/placements';
 import type { Placement } from '../../../domain/toolPuzzle/types';
 import { ClayImage } from '../../common/ClayImage';
 import { Icon } from '../../common/Icon';
@@ -18,26 +20,35 @@ interface SlotTargetProps {
   placement: Placement | undefined;
   /** True while a card is selected or dragged. */
   isInviting: boolean;
-  isHinted: boolean;
+  hint: Hint | null;
+  /** Only the newest tool carries the badge, which keeps a full board readable. */
+  hasFlipBadge: boolean;
   drag: CardDrag;
   onTap: () => void;
 }
 
 export function SlotTarget(props: SlotTargetProps) {
-  const { slotIndex, slots, placement, isInviting, isHinted, drag } = props;
+  const { slotIndex, slots, placement, isInviting, hint, drag } = props;
   const { t } = useTranslation();
   const { position } = drag;
   const isDragging = drag.card !== null;
   const hoverStyle = useAnimatedStyle(() => ({
     opacity: isDragging && findDropSlotIndex(slots, position.value) === slotIndex ? 1 : 0,
   }));
-  const slotNumber = slotIndex + 1;
-  const label = placement
-    ? t(placement.direction === 1 ? 'toolPuzzle.slotFacingRight' : 'toolPuzzle.slotFacingLeft', {
-        slotNumber,
-        name: t(`toolPuzzle.tools.${placement.tool}`),
-      })
-    : t('toolPuzzle.emptySlot', { slotNumber });
+  const isHinted = hint?.slotIndices.includes(slotIndex) ?? false;
+  const hintedPlacement = findPlacement(hint?.missingPlacements ?? [], slotIndex);
+
+  function describeTool({ tool, direction }: Placement): string {
+    const name = t(`toolPuzzle.tools.${tool}`);
+    return t(direction === 1 ? 'toolPuzzle.facingRight' : 'toolPuzzle.facingLeft', { name });
+  }
+
+  const labelParts = [
+    t('toolPuzzle.slot', { slotNumber: slotIndex + 1 }),
+    placement ? describeTool(placement) : t('toolPuzzle.empty'),
+    isHinted && t('toolPuzzle.hinted'),
+    hintedPlacement && describeTool(hintedPlacement),
+  ];
 
   return (
     <CardHandle
@@ -45,20 +56,22 @@ export function SlotTarget(props: SlotTargetProps) {
       rectangle={slots[slotIndex]!}
       card={placement ? { tool: placement.tool, fromSlotIndex: slotIndex } : null}
       drag={drag}
-      accessibilityLabel={isHinted ? t('toolPuzzle.hintedSlot', { label }) : label}
+      accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onTap={props.onTap}
     >
       {!placement && (
         <View style={[styles.outline, styles.empty, isInviting && styles.inviting]}>
-          {!isHinted && (
+          {!hintedPlacement && (
             <Icon name="add" size={22} color={isInviting ? 'highlight' : 'textInverse'} />
           )}
         </View>
       )}
       <Animated.View style={[styles.outline, styles.hovered, hoverStyle]} />
-      {isHinted && <ClayImage name="icons/star" size={24} style={styles.hintStar} />}
-      {placement && (
-        <View style={styles.flipBadge}>
+      {isHinted && !hintedPlacement && (
+        <ClayImage name="icons/star" size={24} style={styles.hintStar} />
+      )}
+      {placement && props.hasFlipBadge && (
+        <View style={[styles.flipBadge, placement.direction === 1 ? styles.left : styles.right]}>
           <Icon name="swap-horizontal" size={14} color="link" />
         </View>
       )}
@@ -81,11 +94,12 @@ const styles = StyleSheet.create({
     backgroundColor: PUZZLE_COLORS.slotHoverFill,
     transform: [{ scale: 1.12 }],
   },
-  hintStar: { position: 'absolute', top: -9, right: -9 },
+  hintStar: { position: 'absolute', bottom: -14, alignSelf: 'center' },
+  left: { left: -6 },
+  right: { right: -6 },
   flipBadge: {
     position: 'absolute',
-    left: -6,
-    bottom: -8,
+    top: 2,
     width: FLIP_BADGE_SIZE,
     height: FLIP_BADGE_SIZE,
     alignItems: 'center',

@@ -42,7 +42,7 @@ const ACTION_SOUNDS: Partial<Record<PuzzleAction['type'], SoundName>> = {
 
 export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
   const { levelIndex } = route.params;
-  const { config } = getToolPuzzleLevel(levelIndex);
+  const { title, config } = getToolPuzzleLevel(levelIndex);
   const { t } = useTranslation();
   const playFeedback = useFeedback();
   const pause = useGamePause();
@@ -69,8 +69,8 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
     const sound = ACTION_SOUNDS[action.type];
     if (sound) {
       playFeedback(sound);
-      demonstration.reportAction();
     }
+    demonstration.reportAction();
     dispatch(action);
   }
 
@@ -129,6 +129,7 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
       <View testID="puzzle-stage" onLayout={handleStageLayout} style={styles.stage}>
         {stageSize && (
           <PuzzleStage
+            title={isCompact ? null : title}
             session={session}
             pose={pose}
             layout={getStageLayout(config, stageSize, { isCompact, isReplaying })}
@@ -143,5 +144,5 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
 
 const styles = StyleSheet.create({
   stage: { flex: 1 },
-  target: { gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  target: { gap: 2, paddingHorizontal: SPACING.xs + 2 },
 });

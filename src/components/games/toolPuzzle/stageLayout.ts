@@ -8,7 +8,7 @@ import {
 } from '../../../domain/toolPuzzle/types';
 import type { Size } from '../../../hooks/useMeasuredSize';
 
-const COMPACT_METRICS = { gap: 5, frame: 5, speech: 44, tray: 62, buttons: 52, replay: 184 };
+const COMPACT_METRICS = { gap: 5, frame: 5, speech: 44, tray: 62, buttons: 52, replay: 198 };
 const REGULAR_METRICS = { gap: 10, frame: 9, speech: 72, tray: 104, buttons: 64, replay: 204 };
 const MAX_CARD_WIDTH = 84;
 const CARD_GAP = 5;

@@ -1,4 +1,4 @@
-import { type Joint, PrismaticJoint, PulleyJoint, RevoluteJoint } from 'planck';
+import { type Body, type Joint, PrismaticJoint, PulleyJoint, RevoluteJoint } from 'planck';
 import { getLiftHeight, GRAVITY_M_PER_SEC2, INITIAL_TOOL_POSE, PULLEY } from '../dimensions';
 import { createCup, CUP_INERTIA_KG_M2, CUP_MASS_KG } from './cup';
 import {
@@ -14,6 +14,15 @@ const TIP_ANGLE_RAD = 0.78;
 /** How far the weight can pass its stop within one step. */
 const MAX_OVERSHOOT_M = 0.07;
 const UP = { x: 0, y: 1 };
+
+function isTouchingAnything(body: Body): boolean {
+  for (let edge = body.getContactList(); edge; edge = edge.next) {
+    if (edge.contact.isTouching()) {
+      return true;
+    }
+  }
+  return false;
+}
 
 /** A heavier counterweight hoists the basket, which tips the ball out at the top. */
 export function createPulley(context: MachineContext): Machine {
@@ -46,12 +55,15 @@ export function createPulley(context: MachineContext): Machine {
     emitEvent('lifting');
   }
 
-  // The hinge is below and behind the ball, so the ball's own weight tips the basket.
-  function startTipping() {
+  function stopHoisting() {
     hoistJoints.forEach(joint => world.destroyJoint(joint));
     hoistJoints = [];
     weight.setStatic();
     [cup.body, ball].forEach(body => body.setLinearVelocity({ x: 0, y: 0 }));
+  }
+
+  // The hinge is below and behind the ball, so the ball's own weight tips the basket.
+  function startTipping() {
     const hinge = toBoardPoint(context, { ...PULLEY.hinge, y: PULLEY.hinge.y + getWeightDrop() });
     world.createJoint(new RevoluteJoint({}, ground, cup.body, hinge));
     emitEvent('bounce');
@@ -60,10 +72,19 @@ export function createPulley(context: MachineContext): Machine {
   const stroke = {
     start: startHoisting,
     advance() {
-      if (hoistJoints.length > 0 && getWeightDrop() >= liftHeight) {
+      if (hoistJoints.length === 0) {
+        return getRotation() >= TIP_ANGLE_RAD;
+      }
+      // A blocked basket locks. Pulling on would make the solver add energy.
+      if ([ball, cup.body].some(isTouchingAnything)) {
+        stopHoisting();
+        return true;
+      }
+      if (getWeightDrop() >= liftHeight) {
+        stopHoisting();
         startTipping();
       }
-      return getRotation() >= TIP_ANGLE_RAD;
+      return false;
     },
   };
 

@@ -96,13 +96,13 @@ export const BoardDrawing = memo(function BoardDrawingView({
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Path d={PEG_HOLES_PATH} stroke={PUZZLE_COLORS.pegHole} strokeWidth={8} />
         <Path d={getDotsPath(trail)} stroke={COLORS.surface} strokeOpacity={0.85} strokeWidth={9} />
-        {aimedPlacements.map(placement => {
+        {aimedPlacements.map((placement, index) => {
           const slot = config.slots[placement.slotIndex]!;
           const aimPath = getAimPath(placement, slot);
           return (
             aimPath && (
               <Path
-                key={placement.slotIndex}
+                key={index}
                 d={aimPath}
                 transform={`${getTranslation(slot)} scale(${placement.direction} 1)`}
                 stroke={CLAY_COLORS.yellow}

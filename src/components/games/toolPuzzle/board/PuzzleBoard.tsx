@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
-import { getEdgeShadow, RADII } from '../../../../config/theme';
+import { getEdgeShadow, RADII, SHADOWS } from '../../../../config/theme';
 import { BOARD_GRADIENTS, PUZZLE_COLORS } from '../../../../config/toolPuzzleColors';
 import { BOARD } from '../../../../domain/toolPuzzle/dimensions';
 import { getPreviewTrail, getTrail } from '../../../../domain/toolPuzzle/replay';
@@ -9,6 +9,7 @@ import type { PuzzleSession } from '../../../../domain/toolPuzzle/session';
 import type { BoardPose, Placement } from '../../../../domain/toolPuzzle/types';
 import { ClayImage } from '../../../common/ClayImage';
 import { Gradient } from '../../../common/Gradient';
+import { Tag } from '../../../common/Tag';
 import { INVENTION_IMAGES } from '../artwork';
 import type { StageLayout } from '../stageLayout';
 import { PlacedTool } from '../tools/PlacedTool';
@@ -29,6 +30,7 @@ function getDegulMood({ phase, lastRun }: PuzzleSession): DegulMood {
 }
 
 interface PuzzleBoardProps {
+  title: string | null;
   session: PuzzleSession;
   pose: SharedValue<BoardPose>;
   layout: StageLayout;
@@ -38,6 +40,7 @@ interface PuzzleBoardProps {
 
 /** The picture of the board. It takes no touches: `SlotTarget` views lie over it. */
 export function PuzzleBoard({
+  title,
   session,
   pose,
   layout,
@@ -46,8 +49,8 @@ export function PuzzleBoard({
 }: PuzzleBoardProps) {
   const { config, phase, placements, lastRun } = session;
   const trail = useMemo(
-    () => (lastRun ? getTrail(lastRun.frames) : getPreviewTrail(config)),
-    [config, lastRun],
+    () => (lastRun ? getTrail(lastRun.frames) : getPreviewTrail(config, placements)),
+    [config, placements, lastRun],
   );
   const mood = getDegulMood(session);
   const innerRadius = RADII.tile - layout.frameThickness;
@@ -67,7 +70,7 @@ export function PuzzleBoard({
         <BoardDrawing
           config={config}
           trail={phase === 'running' ? NONE : trail}
-          aimedPlacements={phase === 'building' ? placements : NONE}
+          aimedPlacements={phase === 'building' ? [...placements, ...hintedPlacements] : NONE}
         />
         <BoardScaleContext value={layout.pointsPerMetre}>
           <Anchor y={-BOARD.height}>
@@ -96,6 +99,7 @@ export function PuzzleBoard({
           </Anchor>
         </BoardScaleContext>
       </View>
+      {title && <Tag label={title} tone="warning" style={styles.title} />}
     </View>
   );
 }
@@ -107,6 +111,7 @@ const styles = StyleSheet.create({
     boxShadow: getEdgeShadow(PUZZLE_COLORS.frameEdge),
     pointerEvents: 'none',
   },
+  title: { position: 'absolute', top: -12, alignSelf: 'center', boxShadow: SHADOWS.pill },
   pegboard: { flex: 1, overflow: 'hidden' },
   innerShadow: { ...StyleSheet.absoluteFill, boxShadow: PUZZLE_COLORS.boardShadow },
   mural: { position: 'absolute', left: '4%', width: '92%', height: '100%', opacity: 0.2 },

@@ -29,7 +29,7 @@ const TOOL_VIEWS: Record<ToolKind, ComponentType<ToolViewProps>> = {
   fan: FanView,
 };
 const INITIAL_SIZE = 0.6;
-const FADED_OPACITY = 0.45;
+const FADED_OPACITY = 0.62;
 
 interface PlacedToolProps {
   config: PuzzleConfig;
