@@ -6,6 +6,7 @@ type ScreenLoaders = { [Name in RouteName]?: () => ComponentType<ScreenProps<Nam
 /** A screen's modules are evaluated when it first opens, which keeps them out of the launch. */
 export const SCREEN_LOADERS: ScreenLoaders = {
   Home: () => require('../components/home/HomeScreen').HomeScreen,
+  Lab: () => require('../components/labs/LabScreen').LabScreen,
   Experiments: () => require('../components/experiments/ExperimentsScreen').ExperimentsScreen,
   Experiment: () => require('../components/experiments/ExperimentScreen').ExperimentScreen,
   Parent: () => require('../components/parent/ParentScreen').ParentScreen,

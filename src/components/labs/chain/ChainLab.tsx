@@ -1,0 +1,127 @@
+import range from 'lodash-es/range';
+import { useTranslation } from 'react-i18next';
+import { useDerivedValue } from 'react-native-reanimated';
+import { CHAIN_MODEL } from '../../../domain/labs/chainModel';
+import {
+  CHAIN_BLOCK_COUNT,
+  CHAIN_SLOTS,
+  getChainAccount,
+  SLOT_PARTS,
+  SOURCES,
+} from '../../../domain/labs/chainParts';
+import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
+import { useLabSimulation } from '../../../hooks/useLabSimulation';
+import { IconButton, PictureButton, StatusLine } from '../frame/LabControls';
+import { LabFrame, type LabProps } from '../frame/LabFrame';
+import { Actor, Sprite } from '../stage/Sprite';
+import { StageLabel } from '../stage/StageLabel';
+import { ChainBlock } from './ChainBlock';
+import {
+  getChainLayout,
+  PART_IMAGES,
+  PILE_BASES,
+  SLOT_CENTERS,
+  SLOT_SIZE,
+  summarizeChain,
+} from './chainLayout';
+import { ChainPiles } from './ChainPiles';
+import { ChainSlots } from './ChainSlots';
+import { formatChainReadings, formatChainStatus } from './chainTexts';
+import { TrayPart } from './TrayPart';
+
+const DEGUL_IMAGES = ['characters/degul-think', 'characters/degul-cheer'] as const;
+const DRAG_GESTURE = { from: { x: 68, y: 60 }, to: SLOT_CENTERS.source };
+
+export function ChainLab({ session }: LabProps) {
+  const { t } = useTranslation();
+  const { state, summary, dispatch } = useLabSimulation(CHAIN_MODEL, session, summarizeChain);
+  const layout = useDerivedValue(() => getChainLayout(state.value));
+  const { chain, activeSlot, phase } = summary;
+  const account = getChainAccount(chain);
+  const sourceKind = chain.source && SOURCES[chain.source].kind;
+  const isBuilding = phase === 'building';
+  useFeedbackOnIncrease(phase === 'running', 'launch');
+  useFeedbackOnIncrease(summary.isPowered, 'star');
+
+  return (
+    <LabFrame
+      session={session}
+      scene="labs/scenes/village"
+      hasDarkScene
+      gesture={account ? null : DRAG_GESTURE}
+      getReadings={() => formatChainReadings(t, chain)}
+      meter={<StatusLine text={formatChainStatus(t, summary)} />}
+      controls={
+        <>
+          {SLOT_PARTS[activeSlot].map(part => (
+            <PictureButton
+              key={part}
+              image={PART_IMAGES[part]}
+              label={t(`energyLabs.chain.parts.${part}`)}
+              isSelected={chain[activeSlot] === part}
+              onPress={() => dispatch({ type: 'setPart', slot: activeSlot, part })}
+            />
+          ))}
+          <IconButton
+            icon="power"
+            label={t('energyLabs.chain.run')}
+            isPrimary
+            disabled={account === null}
+            onPress={() => dispatch({ type: 'run' })}
+          />
+        </>
+      }
+    >
+      {account?.usefulKind === 'light' && (
+        <Sprite layout={layout} part="glow" image="labs/glow" width={150} />
+      )}
+      <ChainSlots
+        chain={chain}
+        activeSlot={isBuilding ? activeSlot : null}
+        onSelect={slot => dispatch({ type: 'selectSlot', slot })}
+      />
+      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={88} />
+      {CHAIN_SLOTS.map(slot => {
+        const part = chain[slot];
+        return (
+          part && (
+            <Sprite
+              key={slot}
+              layout={layout}
+              part={slot}
+              image={PART_IMAGES[part]}
+              width={SLOT_SIZE - 16}
+            />
+          )
+        );
+      })}
+      {sourceKind &&
+        range(CHAIN_BLOCK_COUNT).map(blockIndex => (
+          <ChainBlock
+            key={blockIndex}
+            blockIndex={blockIndex}
+            state={state}
+            sourceKind={sourceKind}
+            usefulKind={account?.usefulKind ?? null}
+          />
+        ))}
+      {sourceKind && isBuilding && (
+        <StageLabel
+          at={{ x: PILE_BASES.store.x, y: 326 }}
+          text={`${t(`common.energyKinds.${sourceKind}`)} ${CHAIN_BLOCK_COUNT}`}
+        />
+      )}
+      {account && phase === 'finished' && (
+        <ChainPiles
+          account={account}
+          hiddenSites={summary.hiddenSites}
+          onReveal={site => dispatch({ type: 'reveal', site })}
+        />
+      )}
+      {isBuilding &&
+        SLOT_PARTS[activeSlot].map((part, index) => (
+          <TrayPart key={part} slot={activeSlot} part={part} index={index} dispatch={dispatch} />
+        ))}
+    </LabFrame>
+  );
+}

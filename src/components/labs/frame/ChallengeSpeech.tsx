@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII, SHADOWS, SPACING } from '../../../config/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import type { LabSession } from '../../../hooks/useLabSession';
+import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
+import { Character } from '../../common/Character';
+import { ReadAloudButton } from '../../common/ReadAloudButton';
+import { Typography } from '../../common/Typography';
+import { ChallengeMarkers } from './ChallengeMarkers';
+
+interface ChallengeSpeechProps {
+  session: LabSession;
+}
+
+/** 찌릿이 sets each challenge, and 부엉 박사 explains it afterwards. */
+export function ChallengeSpeech({ session }: ChallengeSpeechProps) {
+  const { t } = useTranslation();
+  const { isCompact } = useScreenGeometry();
+  const { lab, challenge, isCelebrating } = session;
+  const text = (isCelebrating ? challenge?.explanation : challenge?.prompt) ?? lab.freePlayPrompt;
+  useAnnouncement(isCelebrating ? `${t('labs.success')} ${text}` : text);
+
+  return (
+    <View style={styles.row}>
+      <Character
+        image={isCelebrating ? 'characters/owl-cheer' : 'characters/jjirit-point'}
+        size={isCompact ? 52 : 80}
+      />
+      <View style={[styles.bubble, isCelebrating && styles.successBubble]}>
+        <Typography
+          variant={isCompact ? 'tag' : 'row'}
+          color={isCelebrating ? 'success' : 'text'}
+          style={styles.text}
+        >
+          {text}
+        </Typography>
+        <ReadAloudButton text={text} />
+      </View>
+      <View style={[styles.markers, isCompact && styles.compactMarkers]}>
+        <ChallengeMarkers session={session} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', paddingBottom: SPACING.lg + SPACING.xs },
+  bubble: {
+    flex: 1,
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs + 2,
+    borderRadius: RADII.tile,
+    borderTopLeftRadius: SPACING.xs,
+    borderWidth: 2,
+    borderColor: COLORS.surface,
+    backgroundColor: COLORS.surface,
+    boxShadow: SHADOWS.pill,
+  },
+  successBubble: { backgroundColor: COLORS.successSurface },
+  text: { flex: 1 },
+  markers: { position: 'absolute', left: 92, bottom: 0 },
+  compactMarkers: { left: 64 },
+});

@@ -1,0 +1,177 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+import { COLORS } from '../../../config/theme';
+import {
+  APPLE_WEIGHT_N,
+  getHoistWorkJ,
+  HOIST_MODEL,
+  MAX_APPLE_COUNT,
+  MAX_HOIST_HEIGHT_M,
+  TWO_WAYS_WORK_J,
+} from '../../../domain/labs/hoistModel';
+import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
+import { useLabSimulation } from '../../../hooks/useLabSimulation';
+import { ClayImage } from '../../common/ClayImage';
+import { IconButton, StatusLine } from '../frame/LabControls';
+import { LabFrame, type LabProps } from '../frame/LabFrame';
+import { formatQuantity } from '../frame/formatReadings';
+import { Anchor } from '../stage/Anchor';
+import { DragHandle } from '../stage/DragHandle';
+import { DottedDistance, ForceArrow, Rope } from '../stage/SegmentParts';
+import { Actor, Sprite, StageImage } from '../stage/Sprite';
+import { StageBox } from '../stage/StageBox';
+import { createSegment, GROUND_Y } from '../stage/stageGeometry';
+import { StageLabel } from '../stage/StageLabel';
+import { WorkArea } from '../stage/WorkArea';
+import {
+  BASKET_HALF_HEIGHT,
+  BASKET_X,
+  CELL_SIZE,
+  getHoistLayout,
+  GRID_ORIGIN,
+  SHEAVE_RADIUS,
+  summarizeHoist,
+} from './hoistLayout';
+
+const DEGUL_IMAGES = ['characters/degul-hello', 'characters/degul-push'] as const;
+const APPLE_OFFSETS = [
+  { x: 0, y: -8 },
+  { x: -18, y: -7 },
+  { x: 18, y: -7 },
+  { x: 8, y: -22 },
+];
+const BASKET_GESTURE = createSegment({ x: BASKET_X, y: 280 }, 0, -2 * CELL_SIZE);
+const CORNER_GESTURE = createSegment({ x: GRID_ORIGIN.x + CELL_SIZE, y: GROUND_Y }, 60, -60);
+
+export function HoistLab({ session }: LabProps) {
+  const { t } = useTranslation();
+  const { state, summary, dispatch } = useLabSimulation(HOIST_MODEL, session, summarizeHoist);
+  const layout = useDerivedValue(() => getHoistLayout(state.value));
+  const { appleCount, targetLevel, level, blockCount, firstSolutionAppleCount } = summary;
+  const hasFirstShape = session.challenge?.id === 'two-ways' && firstSolutionAppleCount !== null;
+  useFeedbackOnIncrease(level, 'tick');
+  useFeedbackOnIncrease(appleCount, 'place');
+
+  function getReadings() {
+    const current = state.get();
+    return t('workLabs.hoist.readings', {
+      force: current.appleCount * APPLE_WEIGHT_N,
+      distance: formatQuantity(current.heightM, 1),
+      work: formatQuantity(getHoistWorkJ(current), 1),
+    });
+  }
+
+  function releaseBasket() {
+    'worklet';
+    dispatch({ type: 'release' });
+  }
+
+  return (
+    <LabFrame
+      session={session}
+      scene="labs/scenes/orchard"
+      gesture={session.challengeIndex === 0 ? BASKET_GESTURE : CORNER_GESTURE}
+      getReadings={getReadings}
+      meter={<StatusLine text={t('workLabs.hoist.status', { appleCount, level })} />}
+      controls={
+        <>
+          <IconButton
+            icon="arrow-down"
+            label={t('labs.lower')}
+            disabled={targetLevel === 0}
+            onPress={() => dispatch({ type: 'setHeight', heightM: targetLevel - 1 })}
+          />
+          <IconButton
+            icon="arrow-up"
+            label={t('labs.raise')}
+            isPrimary
+            disabled={targetLevel === MAX_HOIST_HEIGHT_M}
+            onPress={() => dispatch({ type: 'setHeight', heightM: targetLevel + 1 })}
+          />
+          <IconButton
+            icon="remove"
+            label={t('workLabs.hoist.removeApple')}
+            disabled={appleCount === 1}
+            onPress={() => dispatch({ type: 'setAppleCount', appleCount: appleCount - 1 })}
+          />
+          <ClayImage name="labs/apple" size={40} />
+          <IconButton
+            icon="add"
+            label={t('workLabs.hoist.addApple')}
+            disabled={appleCount === MAX_APPLE_COUNT}
+            onPress={() => dispatch({ type: 'setAppleCount', appleCount: appleCount + 1 })}
+          />
+        </>
+      }
+    >
+      <WorkArea
+        layout={layout}
+        part="work"
+        at={GRID_ORIGIN}
+        cellSize={CELL_SIZE}
+        columnCount={MAX_APPLE_COUNT}
+        rowCount={MAX_HOIST_HEIGHT_M}
+      />
+      {hasFirstShape && (
+        <StageBox
+          at={GRID_ORIGIN}
+          width={firstSolutionAppleCount * CELL_SIZE}
+          height={(TWO_WAYS_WORK_J / firstSolutionAppleCount) * CELL_SIZE}
+          anchorX={0}
+          anchorY={1}
+          style={styles.firstShape}
+        />
+      )}
+      <StageLabel
+        at={{ x: 254, y: 80 }}
+        color="work"
+        text={t(hasFirstShape ? 'workLabs.hoist.oneMore' : 'workLabs.hoist.blocks', { blockCount })}
+      />
+      <Rope layout={layout} part="pullRope" />
+      <Rope layout={layout} part="loadRope" />
+      <Sprite layout={layout} part="sheave" image="labs/sheave" width={2 * SHEAVE_RADIUS + 8} />
+      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={88} />
+      <ForceArrow layout={layout} part="force" />
+      <Anchor layout={layout} part="basket">
+        {APPLE_OFFSETS.slice(0, appleCount).map((offset, index) => (
+          <StageImage key={index} image="labs/apple" at={offset} width={28} />
+        ))}
+        <StageImage image="labs/basket" width={66} anchorY={0.67} />
+      </Anchor>
+      <DottedDistance layout={layout} part="distance" />
+      <ForceArrow layout={layout} part="forceSide" />
+      <StageLabel at={{ x: 134, y: 318 }} text={t('labs.force')} color="force" />
+      <DragHandle
+        layout={layout}
+        part="basket"
+        size={76}
+        onDrag={({ y }) => {
+          'worklet';
+          dispatch({ type: 'drag', heightM: (GROUND_Y - BASKET_HALF_HEIGHT - y) / CELL_SIZE });
+        }}
+        onRelease={releaseBasket}
+      />
+      <DragHandle
+        layout={layout}
+        part="corner"
+        knob="diagonal"
+        onDrag={({ x, y }) => {
+          'worklet';
+          const heightM = (GROUND_Y - y) / CELL_SIZE;
+          dispatch({ type: 'drag', heightM, appleCount: (x - GRID_ORIGIN.x) / CELL_SIZE });
+        }}
+        onRelease={releaseBasket}
+      />
+    </LabFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  firstShape: {
+    borderRadius: 8,
+    borderWidth: 4,
+    borderStyle: 'dashed',
+    borderColor: COLORS.highlight,
+  },
+});

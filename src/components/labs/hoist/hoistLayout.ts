@@ -1,0 +1,51 @@
+import { getHoistWorkJ, type HoistState } from '../../../domain/labs/hoistModel';
+import { createSegment, GROUND_Y, type Pose } from '../stage/stageGeometry';
+
+/** One cell is 1 N across and 1 m high. */
+export const CELL_SIZE = 48;
+export const GRID_ORIGIN = { x: 158, y: GROUND_Y };
+export const SHEAVE_CENTER = { x: 90, y: 34 };
+export const SHEAVE_RADIUS = 16;
+export const BASKET_X = SHEAVE_CENTER.x + SHEAVE_RADIUS;
+/** The height of the basket's centre above its base. */
+export const BASKET_HALF_HEIGHT = 20;
+const UNITS_PER_N = 16;
+
+export function getHoistLayout(state: HoistState) {
+  'worklet';
+  const { appleCount, heightM, targetHeightM } = state;
+  const rise = heightM * CELL_SIZE;
+  const basket = { x: BASKET_X, y: GROUND_Y - BASKET_HALF_HEIGHT - rise };
+  const degul: Pose = {
+    x: 36,
+    y: GROUND_Y,
+    rotationRad: 0.06 * Math.sin(heightM * 2 * Math.PI),
+    image: heightM > 0 ? 'characters/degul-push' : 'characters/degul-hello',
+  };
+  return {
+    basket,
+    degul,
+    sheave: { ...SHEAVE_CENTER, rotationRad: -rise / SHEAVE_RADIUS },
+    loadRope: { from: { x: BASKET_X, y: SHEAVE_CENTER.y }, to: basket },
+    pullRope: createSegment({ x: SHEAVE_CENTER.x - SHEAVE_RADIUS, y: SHEAVE_CENTER.y }, 0, 236),
+    force: createSegment({ x: BASKET_X, y: basket.y - 26 }, 0, -appleCount * UNITS_PER_N),
+    forceSide: createSegment({ x: GRID_ORIGIN.x, y: 316 }, appleCount * CELL_SIZE, 0),
+    distance: createSegment({ x: GRID_ORIGIN.x - 12, y: GROUND_Y }, 0, -rise),
+    corner: {
+      x: GRID_ORIGIN.x + appleCount * CELL_SIZE,
+      y: GROUND_Y - targetHeightM * CELL_SIZE,
+    },
+    work: { force: appleCount, distance: heightM },
+  };
+}
+
+export function summarizeHoist(state: HoistState) {
+  'worklet';
+  return {
+    appleCount: state.appleCount,
+    targetLevel: Math.round(state.targetHeightM),
+    level: Math.round(state.heightM),
+    blockCount: getHoistWorkJ({ ...state, heightM: Math.round(state.heightM) }),
+    firstSolutionAppleCount: state.solutionAppleCounts[0] ?? null,
+  };
+}

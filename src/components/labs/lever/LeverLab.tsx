@@ -1,0 +1,163 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDerivedValue } from 'react-native-reanimated';
+import { GRAVITY_M_PER_SEC2 } from '../../../domain/labs/labModel';
+import {
+  EFFORT_MASS_KG,
+  getArmsM,
+  LEVER_MODEL,
+  LOAD_MASSES_KG,
+  PLANK_LENGTH_M,
+  type LeverLoad,
+  type LeverPart,
+} from '../../../domain/labs/leverModel';
+import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
+import { useLabSimulation } from '../../../hooks/useLabSimulation';
+import type { ImageName } from '../../../types/content';
+import { Button } from '../../common/Button';
+import { IconButton, PictureButton, StatusLine } from '../frame/LabControls';
+import { LabFrame, type LabProps } from '../frame/LabFrame';
+import { formatQuantity } from '../frame/formatReadings';
+import { Anchor } from '../stage/Anchor';
+import { DragHandle } from '../stage/DragHandle';
+import { DottedDistance, ForceArrow } from '../stage/SegmentParts';
+import { Actor, Sprite, StageImage } from '../stage/Sprite';
+import { StageBox } from '../stage/StageBox';
+import { BASE_ANCHOR_Y, createSegment } from '../stage/stageGeometry';
+import { StageLabel } from '../stage/StageLabel';
+import { getLeverLayout, PLANK_LEFT_X, summarizeLever, UNITS_PER_M } from './leverLayout';
+
+const PARTS: LeverPart[] = ['effort', 'fulcrum', 'load'];
+const DEGUL_IMAGES = ['characters/degul-oops', 'characters/degul-cheer'] as const;
+const LOADS: Record<LeverLoad, { image: ImageName; width: number; next: LeverLoad }> = {
+  owl: { image: 'characters/owl-think', width: 90, next: 'boulder' },
+  boulder: { image: 'labs/boulder', width: 88, next: 'jjirit' },
+  jjirit: { image: 'characters/jjirit-hello', width: 62, next: 'owl' },
+};
+const GESTURES = [
+  createSegment({ x: 310, y: 215 }, -50, -10),
+  createSegment({ x: 180, y: 280 }, 50, 0),
+  createSegment({ x: 50, y: 215 }, 40, -10),
+] as const;
+
+export function LeverLab({ session }: LabProps) {
+  const { t } = useTranslation();
+  const { state, summary, dispatch } = useLabSimulation(LEVER_MODEL, session, summarizeLever);
+  const layout = useDerivedValue(() => getLeverLayout(state.value));
+  const [selectedPart, setSelectedPart] = useState<LeverPart>('load');
+  const { positionsM, torqueSign } = summary;
+  const load = LOADS[summary.load];
+  const partImages: Record<LeverPart, ImageName> = {
+    effort: 'characters/degul-hello',
+    fulcrum: 'props/fulcrum',
+    load: load.image,
+  };
+  const positionSumM = positionsM.effort + positionsM.fulcrum + positionsM.load;
+  useFeedbackOnIncrease(positionSumM, 'tick');
+  useFeedbackOnIncrease(-positionSumM, 'tick');
+  useFeedbackOnIncrease(torqueSign === 0, 'star');
+
+  function getReadings() {
+    const armsM = getArmsM(state.get());
+    const formatTorque = (massKg: number, armM: number) => {
+      const weightN = massKg * GRAVITY_M_PER_SEC2;
+      return `${formatQuantity(weightN)} N × ${armM} m = ${formatQuantity(weightN * armM)} N·m`;
+    };
+    return t('workLabs.lever.readings', {
+      left: formatTorque(EFFORT_MASS_KG, armsM.effort),
+      right: formatTorque(LOAD_MASSES_KG[summary.load], armsM.load),
+    });
+  }
+
+  const tiltKey = torqueSign > 0 ? 'rightDown' : 'leftDown';
+  return (
+    <LabFrame
+      session={session}
+      scene="labs/scenes/playground"
+      gesture={GESTURES[session.challengeIndex] ?? GESTURES[0]}
+      getReadings={getReadings}
+      meter={
+        <StatusLine
+          text={t(`workLabs.lever.${torqueSign === 0 ? 'balanced' : tiltKey}`)}
+          color={torqueSign === 0 ? 'success' : 'text'}
+        />
+      }
+      controls={
+        <>
+          <IconButton
+            icon="arrow-back"
+            label={t('labs.left')}
+            onPress={() => dispatch({ type: 'shift', part: selectedPart, direction: -1 })}
+          />
+          {PARTS.map(part => (
+            <PictureButton
+              key={part}
+              image={partImages[part]}
+              label={t(`workLabs.lever.select.${part}`)}
+              isSelected={part === selectedPart}
+              onPress={() => setSelectedPart(part)}
+            />
+          ))}
+          <IconButton
+            icon="arrow-forward"
+            label={t('labs.right')}
+            onPress={() => dispatch({ type: 'shift', part: selectedPart, direction: 1 })}
+          />
+        </>
+      }
+    >
+      <Anchor layout={layout} part="fulcrum">
+        <StageImage image="labs/shadow" at={{ x: 0, y: 22 }} width={100} />
+        <StageImage image="props/fulcrum" width={78} anchorY={0.64} />
+        <StageLabel at={{ x: 0, y: 40 }} text={t('workLabs.lever.fulcrum')} color="link" />
+      </Anchor>
+      <Sprite
+        layout={layout}
+        part="plank"
+        image="props/plank"
+        width={PLANK_LENGTH_M * UNITS_PER_M + 8}
+        height={22}
+      />
+      <DottedDistance layout={layout} part="effortArm" />
+      <DottedDistance layout={layout} part="loadArm" />
+      <Sprite
+        layout={layout}
+        part="loadBase"
+        image={load.image}
+        width={load.width}
+        anchorY={BASE_ANCHOR_Y}
+      />
+      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={80} />
+      <ForceArrow layout={layout} part="effortArrow" />
+      <ForceArrow layout={layout} part="loadArrow" />
+      {PARTS.map(part => (
+        <DragHandle
+          key={part}
+          layout={layout}
+          part={part}
+          size={72}
+          knob={part === 'fulcrum' ? 'horizontal' : undefined}
+          onDrag={({ x }) => {
+            'worklet';
+            dispatch({ type: 'drag', part, positionM: (x - PLANK_LEFT_X) / UNITS_PER_M });
+          }}
+          onRelease={() => {
+            'worklet';
+            dispatch({ type: 'release' });
+          }}
+        />
+      ))}
+      {session.challenge === null && (
+        <StageBox at={{ x: 130, y: 50 }} width={240} height={70} isInteractive>
+          <Button
+            label={t('workLabs.lever.swap')}
+            icon="swap-horizontal"
+            variant="plain"
+            isSmall
+            onPress={() => dispatch({ type: 'setLoad', load: load.next })}
+          />
+        </StageBox>
+      )}
+    </LabFrame>
+  );
+}

@@ -1,0 +1,18 @@
+import type { LabProgress } from '../../types/records';
+import { upsertRecord } from '../records';
+
+export function getCompletedChallengeIds(
+  records: readonly LabProgress[],
+  topicId: string,
+): string[] {
+  return records.find(record => record.topicId === topicId)?.completedChallengeIds ?? [];
+}
+
+export function recordChallenge(
+  records: readonly LabProgress[],
+  topicId: string,
+  challengeId: string,
+): LabProgress[] {
+  const challengeIds = new Set([...getCompletedChallengeIds(records, topicId), challengeId]);
+  return upsertRecord(records, 'topicId', { topicId, completedChallengeIds: [...challengeIds] });
+}

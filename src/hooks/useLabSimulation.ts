@@ -1,0 +1,73 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { LabModel } from '../domain/labs/labModel';
+import { useFixedStepLoop } from './useFixedStepLoop';
+import type { LabSession } from './useLabSession';
+
+/**
+ * Runs `model` on the UI thread. React receives only the result of the worklet `summarizeState`,
+ * and renders only when that changes, so a summary must hold no continuously changing value.
+ */
+export function useLabSimulation<State, Action, Summary>(
+  model: LabModel<State, Action>,
+  session: LabSession,
+  summarizeState: (state: State) => Summary,
+) {
+  const { createState, applyAction, stepState, isChallengeMet } = model;
+  const { resetCount, completeChallenge } = session;
+  const { reportAction } = session.demonstration;
+  const challengeId = session.challenge?.id ?? null;
+  const [initialState] = useState(() => createState(challengeId));
+  const [summary, setSummary] = useState(() => summarizeState(initialState));
+  const state = useSharedValue(initialState);
+  // Set together with the state, so that a challenge is never tested on its predecessor's state.
+  const openChallengeId = useSharedValue<string | null>(null);
+  const hasActed = useSharedValue(false);
+
+  useEffect(() => {
+    state.set(createState(challengeId));
+    openChallengeId.set(challengeId);
+    hasActed.set(false);
+  }, [challengeId, resetCount, createState, state, openChallengeId, hasActed]);
+
+  const advanceState = useCallback(
+    (stepCount: number) => {
+      'worklet';
+      for (let index = 0; index < stepCount; index++) {
+        state.set(stepState(state.value));
+      }
+      const openId = openChallengeId.value;
+      if (openId !== null && isChallengeMet(state.value, openId)) {
+        openChallengeId.set(null);
+        scheduleOnRN(completeChallenge, openId);
+      }
+    },
+    [state, stepState, openChallengeId, isChallengeMet, completeChallenge],
+  );
+  useFixedStepLoop(advanceState, true);
+
+  useAnimatedReaction(
+    () => summarizeState(state.value),
+    (current, previous) => {
+      if (JSON.stringify(current) !== JSON.stringify(previous)) {
+        scheduleOnRN(setSummary, current);
+      }
+    },
+  );
+
+  /** Callable from a gesture on the UI thread and from a button on the JavaScript thread. */
+  function dispatch(action: Action) {
+    'worklet';
+    state.modify(current => {
+      'worklet';
+      if (!hasActed.value) {
+        hasActed.set(true);
+        scheduleOnRN(reportAction);
+      }
+      return applyAction(current, action);
+    });
+  }
+
+  return { state, summary, dispatch };
+}
