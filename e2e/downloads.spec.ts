@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import type {} from '../dev/createBrowserPackServices';
 import { CHUNK_BYTES } from '../src/config/packs';
 import { getTopic } from '../src/content/topics';
-import { downloadPack, waitUntilPackIsReady } from './downloadPack';
+import { downloadPack, waitUntilPackIsReady } from './support/downloadPack';
 import { getButton, getText, openApp, readStoredDocument } from './support/app';
 
 const PACK_URL_PATTERN = /\/pack-1-\w+\.zip$/;

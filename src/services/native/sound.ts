@@ -22,8 +22,8 @@ export function createNativeSound(): SoundService {
     const player = (players[name] ??= createAudioPlayer(SOUND_SOURCES[name], {
       keepAudioSessionActive: true,
     }));
-    void player.seekTo(0);
-    player.play();
+    // The seek is asynchronous, and a player that is still at its end would ignore `play`.
+    void player.seekTo(0).then(() => player.play());
   }
 
   return { playSound, restoreAudioMode };

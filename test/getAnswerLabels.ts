@@ -1,0 +1,14 @@
+import { splitSyllables } from '../src/domain/quizSession';
+import type { QuizQuestion } from '../src/types/content';
+
+/** Returns the English labels of the buttons that answer `question`, in the order to press them. */
+export function getAnswerLabels(question: QuizQuestion, isCorrect: boolean): RegExp[] {
+  if (question.type === 'ox') {
+    return [(question.answer === 'O') === isCorrect ? /^O, True$/ : /^X, False$/];
+  }
+  const syllables = splitSyllables(question.answer);
+  if (!isCorrect) {
+    syllables[0] = question.distractors!.find(distractor => distractor !== syllables[0])!;
+  }
+  return [...syllables, 'Check'].map(label => new RegExp(`^${label}$`));
+}
