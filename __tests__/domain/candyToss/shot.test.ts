@@ -15,6 +15,7 @@ import { getTossHint } from '../../../src/domain/candyToss/hints';
 import { simulateShot } from '../../../src/domain/candyToss/shot';
 import type { Aim, TossConfig } from '../../../src/domain/candyToss/types';
 import { roundToStep } from '../../../src/domain/numbers';
+import { scheduleSteps, TIME_STEP_SEC } from '../../../src/domain/timeStep';
 
 const LAUNCH_TIMES_SEC = range(0, 12, 0.25);
 /** With k = 7 this aim has a range of exactly 5 m. */
@@ -80,6 +81,21 @@ describe('choreography', () => {
     const { x, y } = getCandyPose(config, shot, -1e-6);
 
     expect(Math.hypot(x, y)).toBeCloseTo(0);
+  });
+
+  test.each([30, 60, 120])('half a second at %d Hz puts the candy at the same point', rateHz => {
+    const config = createConfig({});
+    let remainderSec = 0;
+    let clockSec = 0;
+    for (let frameIndex = 0; frameIndex < rateHz / 2; frameIndex++) {
+      const schedule = scheduleSteps(remainderSec, 1000 / rateHz);
+      remainderSec = schedule.remainderSec;
+      clockSec += schedule.stepCount * TIME_STEP_SEC;
+    }
+
+    const pose = getCandyPose(config, simulateShot(config, FIVE_METRE_AIM, 0), clockSec);
+
+    expect(pose).toMatchObject({ x: expect.closeTo(2.475), y: expect.closeTo(1.25) });
   });
 
   test('the longest shot finishes within five seconds', () => {

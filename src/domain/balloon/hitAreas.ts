@@ -26,7 +26,7 @@ export const OBSTACLE_SHAPES: Record<ObstacleKind, ObstacleShape> = {
   kite: { size: 1.9, circles: [[256, 190, 148], [256, 284, 146]] },
   lantern: { size: 1.6, circles: [[256, 196, 152], [256, 350, 104]] },
   tree: { size: 4, circles: [[256, 120, 106], [170, 240, 94], [342, 240, 94], [256, 270, 94], [256, 400, 32], [256, 468, 36]] },
-  crag: { size: 5.6, circles: [[258, 76, 48], [257, 160, 68], [256, 270, 92], [256, 392, 116]] },
+  crag: { size: 5.6, circles: [[278, 82, 46], [258, 240, 88], [202, 350, 72], [306, 350, 72], [176, 438, 68], [338, 438, 68]] },
   mill: { size: 6, circles: [[256, 186, 72], [256, 300, 70], [256, 412, 84]] },
   sails: { size: 4, circles: [[256, 256, 34], ...SAIL_CIRCLES], spinRadPerSec: 0.8 },
 };

@@ -95,8 +95,8 @@ export function BalloonScreen({ route }: ScreenProps<'Balloon'>) {
         {pieceProps && (
           <>
             <Scenery {...pieceProps} />
-            <WindLayers {...pieceProps} />
             <Course {...pieceProps} hasSafeRoute={hasFailed} />
+            <WindLayers {...pieceProps} />
             <Balloon {...pieceProps} />
           </>
         )}

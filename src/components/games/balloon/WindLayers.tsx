@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    alignItems: 'flex-end',
+    alignItems: 'flex-start',
     justifyContent: 'center',
   },
   tintedBand: {
@@ -92,8 +92,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1.5,
   },
   label: {
-    marginRight: SPACING.sm,
-    padding: SPACING.xs,
+    marginLeft: SPACING.xs,
+    paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.pill,
   },

@@ -45,7 +45,7 @@ function BurstStar({ index, caughtSec, viewport }: BurstStarProps) {
   );
 }
 
-/** The mouth is exactly as wide as the range that counts as a hit. It gulps a hit and shakes at a miss. */
+/** Its mouth is as wide as the range that hits. It bounces at a hit and shakes at a miss. */
 export function Pouch({ config, toss, viewport }: TossPieceProps) {
   const { activeShot, clockSec } = toss;
   const size = config.pouch.width / MOUTH_WIDTH_FRACTION;

@@ -56,10 +56,10 @@ export function TossBoard(props: TossBoardProps) {
               viewport={viewport}
             />
           ))}
-          {canDrag && <AngleHandle viewport={viewport} angleDeg={toss.aim.angleDeg} />}
           <Lever {...pieceProps} />
           <Pouch {...pieceProps} />
           <Arcs {...pieceProps} hasFullPreview={hasFullPreview} />
+          {canDrag && <AngleHandle viewport={viewport} angleDeg={toss.aim.angleDeg} />}
           <Jumper {...pieceProps} />
           <Candy {...pieceProps} />
           <DistanceTags config={config} toss={toss} hasFullPreview={hasFullPreview} />

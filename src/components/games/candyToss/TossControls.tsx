@@ -39,7 +39,7 @@ export function TossControls(props: TossControlsProps) {
         </Typography>
         <EffortGauge fulcrumRatio={fulcrumRatio} maxFulcrumRatio={config.maxFulcrumRatio} />
       </View>
-      <View>
+      <View style={styles.sliderRow}>
         <StepSlider
           {...FULCRUM_LIMITS}
           max={config.maxFulcrumRatio ?? FULCRUM_LIMITS.max}
@@ -84,6 +84,8 @@ const styles = StyleSheet.create({
   compactCard: { gap: SPACING.xs + 2, padding: SPACING.sm + 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2 },
   loadArm: { width: '50%' },
+  // Lifts the demonstration hand above the rows that follow.
+  sliderRow: { zIndex: 1 },
   sliderCenter: { position: 'absolute', left: '50%', top: 0 },
   launchButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });

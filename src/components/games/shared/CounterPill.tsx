@@ -5,8 +5,11 @@ import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import type { ImageName } from '../../../types/content';
 import { ClayImage } from '../../common/ClayImage';
 import { Pill } from '../../common/Pill';
+import { Typography } from '../../common/Typography';
 
-const NARROW_SCREEN_WIDTH = 360;
+const IMAGE_SIZE = 30;
+/** On a narrower screen the row would squeeze the title, so a number replaces it. */
+const NARROW_SCREEN_WIDTH = 375;
 
 interface CounterPillProps {
   image: ImageName;
@@ -20,19 +23,26 @@ export function CounterPill(props: CounterPillProps) {
   const { width } = useScreenGeometry();
   return (
     <Pill accessible role="img" accessibilityLabel={props.accessibilityLabel} style={styles.pill}>
-      {range(props.totalCount).map(index => (
-        <ClayImage
-          key={index}
-          name={props.image}
-          size={width < NARROW_SCREEN_WIDTH ? 20 : 30}
-          style={index >= props.remainingCount && styles.used}
-        />
-      ))}
+      {width < NARROW_SCREEN_WIDTH ? (
+        <>
+          <ClayImage name={props.image} size={IMAGE_SIZE - SPACING.xs} />
+          <Typography variant="row">{props.remainingCount}</Typography>
+        </>
+      ) : (
+        range(props.totalCount).map(index => (
+          <ClayImage
+            key={index}
+            name={props.image}
+            size={IMAGE_SIZE}
+            style={index >= props.remainingCount && styles.used}
+          />
+        ))
+      )}
     </Pill>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { gap: 0, paddingHorizontal: SPACING.sm },
+  pill: { gap: 1, paddingHorizontal: SPACING.sm },
   used: { opacity: 0.25, transform: [{ scale: 0.75 }] },
 });
