@@ -11,6 +11,9 @@ export const TRACK_FRICTION_N = 1.2;
 const RIDER_WEIGHT_N = RIDER_MASS_KG * GRAVITY_M_PER_SEC2;
 const SUBSTEP_COUNT = 4;
 const SUBSTEP_SEC = TIME_STEP_SEC / SUBSTEP_COUNT;
+const MIN_BOUNCE_M_PER_SEC = 0.4;
+/** Keeps rounding error from carrying the rider over a hill exactly as high as the start. */
+const MIN_CLIMB_J = 0.001;
 const GOAL_KINETIC_FRACTION = 0.98;
 const GOAL_THERMAL_BLOCK_COUNT = 5;
 
@@ -99,6 +102,24 @@ function applyAction(state: TrackState, action: TrackAction): TrackState {
   }
 }
 
+/** Stops the rider, whose last trace of kinetic energy friction turns into thermal energy. */
+function stopRider(state: TrackState): TrackState {
+  'worklet';
+  const thermalJ = state.thermalJ + getKineticJ(state.velocityMPerSec);
+  return { ...state, phase: 'stopped', velocityMPerSec: 0, thermalJ };
+}
+
+/** Both ends of the track are elastic bumpers, and the right one has a bell. */
+function hitBumper(state: TrackState, isRightEnd: boolean): TrackState {
+  'worklet';
+  const isSlow = Math.abs(state.velocityMPerSec) < MIN_BOUNCE_M_PER_SEC;
+  if (isSlow && state.hasFriction) {
+    return stopRider(state);
+  }
+  const bellCount = state.bellCount + (isRightEnd && !isSlow ? 1 : 0);
+  return { ...state, velocityMPerSec: -state.velocityMPerSec, bellCount };
+}
+
 /** Newton's second law gives the displacement, and the work-energy theorem the new speed. */
 function advanceRider(state: TrackState): TrackState {
   'worklet';
@@ -111,18 +132,16 @@ function advanceRider(state: TrackState): TrackState {
   const middle = sampleTrack(heightsM, xM + (pathM / 2) * Math.cos(start.angleRad));
   const nextXM = xM + pathM * Math.cos(middle.angleRad);
   if (nextXM < 0 || nextXM > TRACK_LENGTH_M) {
-    // Both ends of the track are elastic bumpers.
-    const bellCount = state.bellCount + (nextXM > 0 ? 1 : 0);
-    return { ...state, velocityMPerSec: -velocity, bellCount };
+    return hitBumper(state, nextXM > 0);
   }
 
   const frictionWorkJ = frictionN * Math.abs(pathM);
   const gravityWorkJ = RIDER_WEIGHT_N * (start.heightM - sampleTrack(heightsM, nextXM).heightM);
   const kineticJ = getKineticJ(velocity) + gravityWorkJ - frictionWorkJ;
-  if (kineticJ < 0) {
+  if (kineticJ < 0 || (gravityWorkJ < 0 && kineticJ < MIN_CLIMB_J)) {
     // The turning point lies inside this substep.
     return Math.abs(slopeForceN) <= frictionN
-      ? { ...state, phase: 'stopped', velocityMPerSec: 0 }
+      ? stopRider(state)
       : { ...state, velocityMPerSec: Math.sign(slopeForceN) * Math.abs(velocity) };
   }
   return {

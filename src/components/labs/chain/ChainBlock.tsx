@@ -1,7 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { EnergyKind } from '../../../config/theme';
+import { COLORS, type EnergyKind } from '../../../config/theme';
 import type { ChainState } from '../../../domain/labs/chainModel';
 import { EnergyBlock } from '../../common/EnergyBlocks';
 import { Anchor } from '../stage/Anchor';
@@ -35,9 +36,13 @@ export function ChainBlock({ blockIndex, state, sourceKind, usefulKind }: ChainB
   } as const;
   return (
     <Anchor layout={layout} part="block">
-      <StageBox width={BLOCK_SIZE}>
+      <StageBox width={BLOCK_SIZE} style={styles.outline}>
         <EnergyBlock kind={kinds[stage]} />
       </StageBox>
     </Anchor>
   );
 }
+
+const styles = StyleSheet.create({
+  outline: { padding: 1, borderRadius: 8, backgroundColor: COLORS.surface },
+});

@@ -41,7 +41,7 @@ export function ChainPiles({ account, hiddenSites, onReveal }: ChainPilesProps) 
         ) : (
           <StageLabel
             key={site}
-            at={{ x: PILE_BASES[site].x, y: 30 }}
+            at={{ x: PILE_BASES[site].x, y: 121 }}
             text={`${t('common.energyKinds.thermal')} ${lossCounts[site]}`}
             color="accent"
           />

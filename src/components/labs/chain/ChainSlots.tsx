@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CLAY_COLORS, COLORS, RADII, SHADOWS } from '../../../config/theme';
+import { CLAY_COLORS, COLORS, RADII, SHADOWS, SPACING } from '../../../config/theme';
 import { CHAIN_SLOTS, type Chain, type ChainSlot } from '../../../domain/labs/chainParts';
 import { SpringPressable } from '../../common/SpringPressable';
 import { Typography } from '../../common/Typography';
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     width: '100%',
     height: '100%',
     justifyContent: 'center',
+    padding: SPACING.xs,
     borderRadius: RADII.tile,
     borderWidth: 4,
     borderColor: COLORS.surface,

@@ -9,9 +9,9 @@ import type { ImageName } from '../../../types/content';
 import { interpolatePoint, type StagePoint } from '../stage/stageGeometry';
 
 export const SLOT_SIZE = 88;
-export const BLOCK_SIZE = 18;
+export const BLOCK_SIZE = 20;
 const PILE_COLUMN_COUNT = 5;
-const PILE_PITCH = BLOCK_SIZE + 1;
+const PILE_PITCH = BLOCK_SIZE;
 
 export const SLOT_CENTERS: Record<ChainSlot, StagePoint> = {
   source: { x: 58, y: 182 },
@@ -21,10 +21,10 @@ export const SLOT_CENTERS: Record<ChainSlot, StagePoint> = {
 
 /** The centre of each pile's bottom row. */
 export const PILE_BASES: Record<BlockDestination | 'store', StagePoint> = {
-  store: { x: 58, y: 304 },
-  converter: { x: 180, y: 112 },
-  device: { x: 302, y: 112 },
-  useful: { x: 302, y: 304 },
+  store: { x: 58, y: 302 },
+  converter: { x: 180, y: 96 },
+  device: { x: 302, y: 96 },
+  useful: { x: 302, y: 302 },
 };
 
 export const PART_IMAGES: Record<ChainPart, ImageName> = {

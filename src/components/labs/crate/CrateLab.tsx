@@ -1,4 +1,3 @@
-import range from 'lodash-es/range';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
@@ -31,7 +30,6 @@ const DEGUL_IMAGES = [
   'characters/degul-push',
   'labs/degul-lift',
 ] as const;
-const TRAY_CELL_COUNT = 8;
 const GESTURES: Record<string, Segment> = {
   'push-boulder': createSegment({ x: 70, y: 250 }, -40, 0),
   'carry-crate': createSegment(CRATE_START, 0, -80),
@@ -90,20 +88,17 @@ export function CrateLab({ session }: LabProps) {
         </>
       }
     >
-      <StageBox at={{ x: 180, y: 58 }} width={272} height={46} style={styles.tray} />
-      {range(TRAY_CELL_COUNT).map(index => (
-        <StageBox key={index} at={{ x: 68 + index * 32, y: 58 }} width={28} style={styles.cell} />
-      ))}
+      <StageBox at={{ x: 180, y: 68 }} width={272} height={46} style={styles.tray} />
       <WorkArea
         layout={layout}
         part="work"
-        at={{ x: 52, y: 74 }}
+        at={{ x: 52, y: 84 }}
         cellSize={32}
-        columnCount={TRAY_CELL_COUNT}
+        columnCount={8}
         rowCount={1}
       />
       <StageLabel
-        at={{ x: 180, y: 22 }}
+        at={{ x: 180, y: 32 }}
         text={t(`workLabs.crate.verdicts.${activity}`)}
         color={isWorking ? 'work' : 'text'}
       />
@@ -150,7 +145,6 @@ export function CrateLab({ session }: LabProps) {
 
 const styles = StyleSheet.create({
   tray: { borderRadius: RADII.small, backgroundColor: COLORS.pill, boxShadow: SHADOWS.pill },
-  cell: { borderRadius: 7, backgroundColor: COLORS.track },
   outline: {
     borderRadius: 8,
     borderWidth: 2,

@@ -2,7 +2,7 @@ import { PATH_LENGTH_M, type CrateAction, type CrateState } from '../../../domai
 import { createSegment, GROUND_Y, type Pose, type StagePoint } from '../stage/stageGeometry';
 
 const UNITS_PER_M = 80;
-const UNITS_PER_N = 3;
+const UNITS_PER_N = 3.6;
 const CRATE_HALF_SIDE = 32;
 const ARM_REACH = 72;
 const WORK_BLOCK_J = 2.5;
@@ -38,13 +38,23 @@ function getDegulPose(state: CrateState, crate: StagePoint): Pose {
   };
 }
 
+function getForceOrigin(state: CrateState, crate: StagePoint): StagePoint {
+  'worklet';
+  if (state.activity === 'strain') {
+    return { x: 88, y: BOULDER_CENTER.y };
+  }
+  return state.activity === 'slide'
+    ? { x: crate.x - Math.sign(state.forceXN) * 16, y: crate.y }
+    : crate;
+}
+
 export function getCrateLayout(state: CrateState) {
   'worklet';
   const crate = getCrateCenter(state.xM, state.heightM);
   const start = getCrateCenter(state.startXM, state.startHeightM);
   const force = createSegment(
-    state.activity === 'strain' ? { x: 84, y: 250 } : crate,
-    state.forceXN * UNITS_PER_N * (state.activity === 'slide' ? 1.3 : 1),
+    getForceOrigin(state, crate),
+    state.forceXN * UNITS_PER_N,
     -state.forceYN * UNITS_PER_N,
   );
   const isVertical = state.activity === 'lift' || state.activity === 'lower';

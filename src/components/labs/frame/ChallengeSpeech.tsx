@@ -16,9 +16,10 @@ interface ChallengeSpeechProps {
 /** 찌릿이 sets each challenge, and 부엉 박사 explains it afterwards. */
 export function ChallengeSpeech({ session }: ChallengeSpeechProps) {
   const { t } = useTranslation();
-  const { isCompact } = useScreenGeometry();
+  const { isCompact, isTablet } = useScreenGeometry();
   const { lab, challenge, isCelebrating } = session;
   const text = (isCelebrating ? challenge?.explanation : challenge?.prompt) ?? lab.freePlayPrompt;
+  const roomyVariant = isTablet ? 'title' : 'row';
   useAnnouncement(isCelebrating ? `${t('labs.success')} ${text}` : text);
 
   return (
@@ -27,9 +28,15 @@ export function ChallengeSpeech({ session }: ChallengeSpeechProps) {
         image={isCelebrating ? 'characters/owl-cheer' : 'characters/jjirit-point'}
         size={isCompact ? 52 : 80}
       />
-      <View style={[styles.bubble, isCelebrating && styles.successBubble]}>
+      <View
+        style={[
+          styles.bubble,
+          isCompact && styles.compactBubble,
+          isCelebrating && styles.successBubble,
+        ]}
+      >
         <Typography
-          variant={isCompact ? 'tag' : 'row'}
+          variant={isCompact ? 'tag' : roomyVariant}
           color={isCelebrating ? 'success' : 'text'}
           style={styles.text}
         >
@@ -62,8 +69,9 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.pill,
   },
+  compactBubble: { minHeight: 58, paddingTop: 2, paddingBottom: SPACING.xs },
   successBubble: { backgroundColor: COLORS.successSurface },
   text: { flex: 1 },
   markers: { position: 'absolute', left: 92, bottom: 0 },
-  compactMarkers: { left: 64 },
+  compactMarkers: { left: 64, bottom: -2 },
 });

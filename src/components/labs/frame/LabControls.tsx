@@ -1,6 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import { COLORS, getEdgeShadow, RADII, SIZES, SPACING, TINTS } from '../../../config/theme';
-import type { ColorName } from '../../../config/theme';
+import { StyleSheet } from 'react-native';
+import {
+  COLORS,
+  getEdgeShadow,
+  RADII,
+  SIZES,
+  SPACING,
+  TINTS,
+  type ColorName,
+} from '../../../config/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import type { ImageName } from '../../../types/content';
@@ -72,17 +79,15 @@ export function StatusLine({ text, color }: StatusLineProps) {
   const { isCompact } = useScreenGeometry();
   useAnnouncement(text);
   return (
-    <View style={styles.status}>
-      <Typography
-        variant={isCompact ? 'tag' : 'label'}
-        color={color}
-        isCentered
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {text}
-      </Typography>
-    </View>
+    <Typography
+      variant={isCompact ? 'tag' : 'label'}
+      color={color}
+      isCentered
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {text}
+    </Typography>
   );
 }
 
@@ -97,5 +102,4 @@ const styles = StyleSheet.create({
     borderColor: COLORS.surface,
   },
   selected: { borderColor: COLORS.successFill },
-  status: { justifyContent: 'center' },
 });

@@ -5,7 +5,6 @@ import { SIZES, SPACING } from '../../../config/theme';
 import type { LabSession } from '../../../hooks/useLabSession';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import type { ImageName } from '../../../types/content';
-import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { RoundButton } from '../../common/RoundButton';
 import { Screen } from '../../common/Screen';
@@ -13,6 +12,7 @@ import { TopBar } from '../../common/TopBar';
 import { Confetti } from '../../feedback/Confetti';
 import type { Segment } from '../stage/stageGeometry';
 import { ChallengeSpeech } from './ChallengeSpeech';
+import { NextButton } from './NextButton';
 import { Readings } from './Readings';
 import { Stage } from './Stage';
 
@@ -39,12 +39,11 @@ interface LabFrameProps extends LabProps {
 /** The speech and the controls keep their height, so the stage never moves under a finger. */
 export function LabFrame(props: LabFrameProps) {
   const { session, scene } = props;
-  const { lab, challengeIndex, isCelebrating } = session;
+  const { lab, isCelebrating } = session;
   const { t } = useTranslation();
   const { width, height, insets, isCompact } = useScreenGeometry();
   const [areReadingsShown, setAreReadingsShown] = useState(false);
   const isLandscape = width > height;
-  const isLastChallenge = challengeIndex === lab.challenges.length - 1;
   const margin = { paddingHorizontal: isCompact ? SPACING.sm : SPACING.md };
 
   const speech = (
@@ -63,17 +62,7 @@ export function LabFrame(props: LabFrameProps) {
       <Card style={isCompact ? styles.compactCard : styles.card}>
         {props.meter}
         <View style={[styles.controls, isCompact && styles.compactControls]}>
-          {isCelebrating ? (
-            <Button
-              label={t(isLastChallenge ? 'labs.freePlay' : 'labs.nextChallenge')}
-              icon="checkmark-circle"
-              isSmall={isCompact}
-              onPress={() => session.openChallenge(challengeIndex + 1)}
-              style={styles.nextButton}
-            />
-          ) : (
-            props.controls
-          )}
+          {isCelebrating ? <NextButton session={session} /> : props.controls}
         </View>
       </Card>
     </View>
@@ -130,7 +119,7 @@ const styles = StyleSheet.create({
   sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'space-between', paddingTop: SPACING.lg },
   column: { width: '100%', maxWidth: SIZES.contentMaxWidth, alignSelf: 'center' },
   speech: { height: 104, zIndex: 1 },
-  compactSpeech: { height: 72, zIndex: 1 },
+  compactSpeech: { height: 76, zIndex: 1 },
   // Longer text extends over the sky and does not resize the stage.
   speechContent: { flexShrink: 0 },
   card: { gap: SPACING.sm, padding: SPACING.md },
@@ -143,5 +132,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   compactControls: { height: 52, gap: SPACING.xs + 2 },
-  nextButton: { flex: 1 },
 });

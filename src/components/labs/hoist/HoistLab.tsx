@@ -36,10 +36,10 @@ import {
 
 const DEGUL_IMAGES = ['characters/degul-hello', 'characters/degul-push'] as const;
 const APPLE_OFFSETS = [
-  { x: 0, y: -8 },
-  { x: -18, y: -7 },
-  { x: 18, y: -7 },
-  { x: 8, y: -22 },
+  { x: 0, y: -15 },
+  { x: -18, y: -13 },
+  { x: 18, y: -13 },
+  { x: -12, y: -32 },
 ];
 const BASKET_GESTURE = createSegment({ x: BASKET_X, y: 280 }, 0, -2 * CELL_SIZE);
 const CORNER_GESTURE = createSegment({ x: GRID_ORIGIN.x + CELL_SIZE, y: GROUND_Y }, 60, -60);
@@ -50,6 +50,7 @@ export function HoistLab({ session }: LabProps) {
   const layout = useDerivedValue(() => getHoistLayout(state.value));
   const { appleCount, targetLevel, level, blockCount, firstSolutionAppleCount } = summary;
   const hasFirstShape = session.challenge?.id === 'two-ways' && firstSolutionAppleCount !== null;
+  const isSeekingSecondShape = hasFirstShape && !session.isCelebrating;
   useFeedbackOnIncrease(level, 'tick');
   useFeedbackOnIncrease(appleCount, 'place');
 
@@ -126,7 +127,9 @@ export function HoistLab({ session }: LabProps) {
       <StageLabel
         at={{ x: 254, y: 80 }}
         color="work"
-        text={t(hasFirstShape ? 'workLabs.hoist.oneMore' : 'workLabs.hoist.blocks', { blockCount })}
+        text={t(isSeekingSecondShape ? 'workLabs.hoist.oneMore' : 'workLabs.hoist.blocks', {
+          blockCount,
+        })}
       />
       <Rope layout={layout} part="pullRope" />
       <Rope layout={layout} part="loadRope" />

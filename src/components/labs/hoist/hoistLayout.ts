@@ -10,6 +10,8 @@ export const BASKET_X = SHEAVE_CENTER.x + SHEAVE_RADIUS;
 /** The height of the basket's centre above its base. */
 export const BASKET_HALF_HEIGHT = 20;
 const UNITS_PER_N = 16;
+/** Keeps the corner knob on the stage at the full load. */
+const KNOB_INSET = 6;
 
 export function getHoistLayout(state: HoistState) {
   'worklet';
@@ -28,11 +30,11 @@ export function getHoistLayout(state: HoistState) {
     sheave: { ...SHEAVE_CENTER, rotationRad: -rise / SHEAVE_RADIUS },
     loadRope: { from: { x: BASKET_X, y: SHEAVE_CENTER.y }, to: basket },
     pullRope: createSegment({ x: SHEAVE_CENTER.x - SHEAVE_RADIUS, y: SHEAVE_CENTER.y }, 0, 236),
-    force: createSegment({ x: BASKET_X, y: basket.y - 26 }, 0, -appleCount * UNITS_PER_N),
+    force: createSegment({ x: BASKET_X, y: basket.y - 30 }, 0, -appleCount * UNITS_PER_N),
     forceSide: createSegment({ x: GRID_ORIGIN.x, y: 316 }, appleCount * CELL_SIZE, 0),
     distance: createSegment({ x: GRID_ORIGIN.x - 12, y: GROUND_Y }, 0, -rise),
     corner: {
-      x: GRID_ORIGIN.x + appleCount * CELL_SIZE,
+      x: GRID_ORIGIN.x + appleCount * CELL_SIZE - KNOB_INSET,
       y: GROUND_Y - targetHeightM * CELL_SIZE,
     },
     work: { force: appleCount, distance: heightM },

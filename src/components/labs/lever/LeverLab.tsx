@@ -30,7 +30,7 @@ import { getLeverLayout, PLANK_LEFT_X, summarizeLever, UNITS_PER_M } from './lev
 const PARTS: LeverPart[] = ['effort', 'fulcrum', 'load'];
 const DEGUL_IMAGES = ['characters/degul-oops', 'characters/degul-cheer'] as const;
 const LOADS: Record<LeverLoad, { image: ImageName; width: number; next: LeverLoad }> = {
-  owl: { image: 'characters/owl-think', width: 90, next: 'boulder' },
+  owl: { image: 'characters/owl-cheer', width: 90, next: 'boulder' },
   boulder: { image: 'labs/boulder', width: 88, next: 'jjirit' },
   jjirit: { image: 'characters/jjirit-hello', width: 62, next: 'owl' },
 };
@@ -128,6 +128,11 @@ export function LeverLab({ session }: LabProps) {
         anchorY={BASE_ANCHOR_Y}
       />
       <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={80} />
+      {(['effort', 'load'] as const).map(part => (
+        <Anchor key={part} layout={layout} part={`${part}Label`}>
+          <StageLabel text={t(`workLabs.lever.${part}`)} />
+        </Anchor>
+      ))}
       <ForceArrow layout={layout} part="effortArrow" />
       <ForceArrow layout={layout} part="loadArrow" />
       {PARTS.map(part => (

@@ -12,7 +12,8 @@ export const UNITS_PER_M = 84;
 export const PLANK_LEFT_X = 12;
 export const PLANK_THICKNESS = 16;
 const PIVOT_Y = GROUND_Y - PIVOT_HEIGHT_M * UNITS_PER_M;
-const UNITS_PER_KG = 3;
+const UNITS_PER_KG = 3.4;
+const LABEL_DROP = 30;
 /** The height above the plank at which a weight arrow ends. */
 const ARROW_CLEARANCE = 86;
 
@@ -54,6 +55,8 @@ export function getLeverLayout(state: LeverState) {
     loadBase,
     effort: getPlankPoint(state, effort, 50),
     load: getPlankPoint(state, load, 50),
+    effortLabel: { x: effortBase.x, y: effortBase.y + LABEL_DROP },
+    loadLabel: { x: loadBase.x, y: loadBase.y + LABEL_DROP },
     fulcrum: { x: pivotX, y: GROUND_Y - 20 },
     effortArrow: getWeightArrow(effortBase, EFFORT_MASS_KG),
     loadArrow: getWeightArrow(loadBase, LOAD_MASSES_KG[state.load]),

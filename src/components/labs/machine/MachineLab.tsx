@@ -44,7 +44,7 @@ const MACHINE_IMAGES: Record<Machine, ImageName> = {
 const GESTURES = [
   createSegment({ x: 264, y: 276 }, 0, -80),
   createSegment({ x: 206, y: 326 }, -70, 0),
-  createSegment({ x: 232, y: 110 }, 0, 80),
+  createSegment({ x: 232, y: 100 }, 0, 80),
 ] as const;
 const SHEAVE_WIDTH = 2 * SHEAVE_RADIUS + 8;
 
@@ -67,11 +67,7 @@ export function MachineLab({ session }: LabProps) {
     });
   }
 
-  const status = t(isTooHeavy ? 'workLabs.machine.tooHeavy' : 'workLabs.machine.status', {
-    name: t(`workLabs.machine.names.${machine}`),
-    force: formatQuantity(effortN / FORCE_CELL_N, 1),
-    distance: summary.fullDistanceM,
-  });
+  const status = t(`workLabs.machine.statuses.${isTooHeavy ? 'tooHeavy' : machine}`);
   return (
     <LabFrame
       session={session}
@@ -100,14 +96,6 @@ export function MachineLab({ session }: LabProps) {
       }
     >
       <StageBox at={{ x: 81, y: 80 }} width={142} height={120} style={styles.graph} />
-      <StageBox
-        at={GRAPH_ORIGIN}
-        width={(effortN / FORCE_CELL_N) * CELL_SIZE}
-        height={summary.fullDistanceM * CELL_SIZE}
-        anchorX={0}
-        anchorY={1}
-        style={styles.fullWork}
-      />
       <WorkArea
         layout={layout}
         part="work"
@@ -116,6 +104,22 @@ export function MachineLab({ session }: LabProps) {
         columnCount={JAR_WEIGHT_N / FORCE_CELL_N}
         rowCount={MAX_RAMP_LENGTH_M}
       />
+      <StageBox
+        at={GRAPH_ORIGIN}
+        width={(effortN / FORCE_CELL_N) * CELL_SIZE}
+        height={summary.fullDistanceM * CELL_SIZE}
+        anchorX={0}
+        anchorY={1}
+        style={styles.fullWork}
+      />
+      {summary.maxForceN < JAR_WEIGHT_N && (
+        <StageBox
+          at={{ x: GRAPH_ORIGIN.x + (summary.maxForceN / FORCE_CELL_N) * CELL_SIZE, y: 80 }}
+          width={3}
+          height={112}
+          style={styles.forceLimit}
+        />
+      )}
       <ForceArrow layout={layout} part="graphForce" />
       <DottedDistance layout={layout} part="graphDistance" />
       <StageLabel
@@ -178,6 +182,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderStyle: 'dashed',
     borderColor: COLORS.work,
-    backgroundColor: COLORS.noteSurface,
   },
+  forceLimit: { borderRadius: RADII.pill, backgroundColor: COLORS.force },
 });

@@ -3,6 +3,7 @@ import {
   getEffortN,
   getFullDistanceM,
   getLiftFraction,
+  JAR_WEIGHT_N,
   type MachineState,
 } from '../../../domain/labs/machineModel';
 import {
@@ -20,12 +21,12 @@ export const FORCE_CELL_N = 10;
 export const CELL_SIZE = 28;
 export const GRAPH_ORIGIN = { x: 30, y: 112 };
 export const SHEAVE_RADIUS = 16;
-const UNITS_PER_N = 1.7;
+const UNITS_PER_N = 2.1;
 const JAR_X = 264;
 const JAR_HALF_HEIGHT = 24;
 const BRANCH_Y = 48;
 const SHEAVE_Y = 66;
-const GRIP_START_Y = 110;
+const GRIP_START_Y = 100;
 
 export function getRampFoot(rampLengthM: number): StagePoint {
   'worklet';
@@ -139,9 +140,10 @@ export function summarizeMachine(state: MachineState) {
     rampLengthM: state.rampLengthM,
     effortN: getEffortN(state),
     fullDistanceM: getFullDistanceM(state),
+    maxForceN: state.maxForceN,
     isStraining: state.strainSec > 0,
     isTooHeavy: getEffortN(state) > state.maxForceN,
-    blockCount: Math.floor((getEffortN(state) * state.distanceM) / FORCE_CELL_N),
+    blockCount: Math.floor((getLiftFraction(state) * JAR_WEIGHT_N * DECK_HEIGHT_M) / FORCE_CELL_N),
     isLifted: getLiftFraction(state) === 1,
   };
 }

@@ -86,7 +86,7 @@ export function SortingLab({ session }: LabProps) {
         return (
           <Fragment key={kind}>
             {item && (
-              <StageImage image={ITEM_SPRITES[item].image} at={{ x, y: y - 22 }} width={50} />
+              <StageImage image={ITEM_SPRITES[item].image} at={{ x, y: y - 32 }} width={50} />
             )}
             <StageImage image="labs/basket" at={{ x, y }} width={104} anchorY={0.66} />
             <StageBox at={{ x, y: y + 8 }} width={30}>

@@ -12,9 +12,9 @@ export const ITEM_SPRITES: Record<SortingItem, StagePoint & { image: ImageName; 
   rock: { image: 'labs/boulder', x: 316, y: 56, width: 64 },
   outlet: { image: 'labs/outlet', x: 48, y: 150, width: 64 },
   drum: { image: 'labs/drum', x: 108, y: 196, width: 70 },
-  pot: { image: 'labs/pot', x: 246, y: 196, width: 62 },
-  spring: { image: 'tools/spring', x: 252, y: 130, width: 58 },
-  riceBall: { image: 'labs/rice-ball', x: 316, y: 200, width: 54 },
+  pot: { image: 'labs/pot', x: 316, y: 196, width: 62 },
+  spring: { image: 'labs/spring', x: 250, y: 134, width: 64 },
+  riceBall: { image: 'labs/rice-ball', x: 248, y: 200, width: 54 },
 };
 
 export function getBinCenter(binIndex: number, binCount: number): StagePoint {

@@ -8,10 +8,10 @@ import { StageBox } from './StageBox';
 import { getSegmentLength, useStageScale, type PartProps, type Segment } from './stageGeometry';
 
 const MAX_SEGMENT_LENGTH = 280;
-const ARROW_HEAD_SIZE = 28;
+const ARROW_HEAD_SIZE = 26;
 /** The length that the head adds beyond the end of the shaft. */
 const ARROW_TIP_LENGTH = 13;
-const ARROW_THICKNESS = 12;
+const ARROW_THICKNESS = 11;
 const ROPE_THICKNESS = 4;
 const DOT_SIZE = 8;
 const DOT_SPACING = 12;

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { CLAY_COLORS, COLORS, SHADOWS } from '../../../config/theme';
 import { StageBox } from './StageBox';
@@ -35,6 +35,20 @@ export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
   const clipStyle = useAnimatedStyle(() => getOffsetStyle(layout.value[part], 1));
   const contentStyle = useAnimatedStyle(() => getOffsetStyle(layout.value[part], -1));
 
+  function renderCells(style: ViewStyle) {
+    return Array.from({ length: columnCount * rowCount }, (_, index) => (
+      <StageBox
+        key={index}
+        at={{
+          x: ((index % columnCount) + 0.5) * cellSize,
+          y: (Math.floor(index / columnCount) + 0.5) * cellSize,
+        }}
+        width={cellSize * 0.92}
+        style={[style, { borderRadius: cellPoints * 0.2 }]}
+      />
+    ));
+  }
+
   return (
     <StageBox
       at={at}
@@ -44,19 +58,10 @@ export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
       anchorY={1}
       style={styles.clip}
     >
+      {renderCells(styles.emptyCell)}
       <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
         <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
-          {Array.from({ length: columnCount * rowCount }, (_, index) => (
-            <StageBox
-              key={index}
-              at={{
-                x: ((index % columnCount) + 0.5) * cellSize,
-                y: (Math.floor(index / columnCount) + 0.5) * cellSize,
-              }}
-              width={cellSize * 0.94}
-              style={[styles.block, { borderRadius: cellPoints * 0.2 }]}
-            />
-          ))}
+          {renderCells(styles.block)}
         </Animated.View>
       </Animated.View>
     </StageBox>
@@ -65,6 +70,7 @@ export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
+  emptyCell: { backgroundColor: COLORS.track, opacity: 0.7 },
   block: {
     backgroundColor: CLAY_COLORS.violet,
     boxShadow: `${SHADOWS.shine}, inset 0 -5px 6px ${COLORS.work}`,
