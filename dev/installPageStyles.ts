@@ -13,10 +13,11 @@ const PAGE_CSS = `
   img { -webkit-user-drag: none; }
 `;
 
-/** Gives the page what the phone has natively: the linked fonts and Korean word wrapping. */
-export async function installPageStyles(): Promise<void> {
+/** Gives the page what the phone has natively: fonts, Korean word wrapping and a text size. */
+export async function installPageStyles(fontScale: number): Promise<void> {
   const style = document.createElement('style');
-  style.textContent = PAGE_CSS;
+  // react-native-web gives each outermost Text a `dir` attribute. Icons are hidden and do not scale.
+  style.textContent = `${PAGE_CSS} [dir=auto]:not([aria-hidden]) { zoom: ${fontScale}; }`;
   document.head.append(style);
   await Promise.all(
     Object.entries(FONT_SOURCES).map(async ([family, source]) => {

@@ -10,8 +10,16 @@ const parameters = new URLSearchParams(window.location.search);
 const services = { ...createBrowserPackServices(), ...createBrowserFeedbackServices() };
 const routeJson = parameters.get('route');
 
+/** In a browser, the safe-area provider measures only when its probe element ends a transition. */
+function remeasureSafeArea(): void {
+  for (const element of document.body.children) {
+    element.dispatchEvent(new Event('webkitTransitionEnd'));
+  }
+}
+
 async function startPreview(): Promise<void> {
-  await installPageStyles();
+  await installPageStyles(Number(parameters.get('fontScale') ?? 1));
+  window.addEventListener('resize', remeasureSafeArea);
   createRoot(document.getElementById('root')!).render(
     <>
       <App

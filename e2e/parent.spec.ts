@@ -3,15 +3,12 @@ import { getExperiment } from '../src/content/experiments';
 import { getQuizQuestion } from '../src/content/quizQuestions';
 import { getTopic } from '../src/content/topics';
 import { PROGRESS_DOCUMENT_NAMES } from '../src/store/documentFormat';
-import type { Documents } from '../src/types/records';
-import storageFormat1 from '../test/fixtures/storageFormat1.json';
+import { FIXTURE_PROGRESS } from '../test/fixtureProgress';
 import { getButton, getText, openApp, readStoredDocument } from './support/app';
 import { openAppWithPacks } from './support/downloadPack';
 import { passParentGate } from './support/parentGate';
 
-const documents: Partial<Documents> = Object.fromEntries(
-  PROGRESS_DOCUMENT_NAMES.map(name => [name, storageFormat1[`yeongcha.${name}`].data]),
-);
+const documents = FIXTURE_PROGRESS;
 
 test('acceptance check 12: a reset clears stars and favourites and keeps the packs', async ({
   page,

@@ -2,20 +2,26 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { InitialRoute } from '../../src/navigation/RootNavigator';
 import { getDocumentKey, serializeDocuments } from '../../src/store/documentFormat';
 import type { DocumentName, Documents } from '../../src/types/records';
-import { PREVIEW_URL } from './previewUrl';
+import { PACK_HOST_URL, PREVIEW_URL } from './previewUrl';
 
 export interface OpenOptions {
   route?: InitialRoute;
   language?: 'ko' | 'en';
+  fontScale?: number;
   /** Stored before the app starts. Later loads of the page keep what the app has saved since. */
   documents?: Partial<Documents>;
 }
 
 /** Starts the app. Calling it again on the same page is a restart. */
-export async function openApp(page: Page, { route, language = 'en', documents }: OpenOptions = {}) {
+export async function openApp(
+  page: Page,
+  { route, language = 'en', fontScale = 1, documents }: OpenOptions = {},
+) {
   const url = new URL(PREVIEW_URL);
   url.searchParams.set('controls', 'off');
+  url.searchParams.set('packHost', PACK_HOST_URL);
   url.searchParams.set('lang', language);
+  url.searchParams.set('fontScale', String(fontScale));
   if (route) {
     url.searchParams.set('route', JSON.stringify(route));
   }

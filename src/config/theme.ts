@@ -135,9 +135,12 @@ export const SIZES = {
   contentMaxWidth: 640,
 } as const;
 
+/** The threshold ends a spring once its motion is invisible, instead of seconds later. */
+const SPRING_DEFAULTS = { mass: 1, energyThreshold: 1e-5 };
+
 export const SPRINGS = {
-  release: { damping: 14, stiffness: 320, mass: 1 },
-  enter: { damping: 18, stiffness: 200, mass: 1 },
-  sheet: { damping: 22, stiffness: 240, mass: 1 },
-  pop: { damping: 9, stiffness: 220, mass: 1 },
+  release: { damping: 14, stiffness: 320, ...SPRING_DEFAULTS },
+  enter: { damping: 18, stiffness: 200, ...SPRING_DEFAULTS },
+  sheet: { damping: 22, stiffness: 240, ...SPRING_DEFAULTS },
+  pop: { damping: 9, stiffness: 220, ...SPRING_DEFAULTS },
 } as const;
