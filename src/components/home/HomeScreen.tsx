@@ -43,8 +43,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     return progress.stars === 0 && getLimitingQuiz(progress) !== null;
   });
 
-  const bannerHeight =
-    (Number(hasMissingPack) + Number(halfDoneTopic !== undefined)) * BANNER_HEIGHT;
+  // A second banner scrolls into view, which leaves the character standing on the hill.
+  const bannerHeight = hasMissingPack || halfDoneTopic ? BANNER_HEIGHT : 0;
   const freeHeight = height - insets.top - insets.bottom - FIXED_HEIGHT - bannerHeight;
   const tileWidth = Math.floor((contentWidth - SIZES.gridGap) / 2);
   const tileHeight = clampNumber(freeHeight * 0.26, 104, 210);
@@ -91,15 +91,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           </Entrance>
         ))}
       </View>
-      {halfDoneTopic && (
-        <LinkRow
-          image="icons/star"
-          tint="yellow"
-          title={halfDoneTopic.title}
-          subtitle={t('home.starHint')}
-          onPress={() => openTopic(halfDoneTopic)}
-        />
-      )}
       {hasMissingPack && (
         <LinkRow
           image="icons/download"
@@ -107,6 +98,15 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           title={t('home.download')}
           subtitle={t('home.downloadHint')}
           onPress={() => navigation.navigate('Download')}
+        />
+      )}
+      {halfDoneTopic && (
+        <LinkRow
+          image="icons/star"
+          tint="yellow"
+          title={halfDoneTopic.title}
+          subtitle={t('home.starHint')}
+          onPress={() => openTopic(halfDoneTopic)}
         />
       )}
     </Screen>
