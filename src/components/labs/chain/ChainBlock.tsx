@@ -1,12 +1,11 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { COLORS, type EnergyKind } from '../../../config/theme';
+import { COLORS, ENERGY_COLORS, type EnergyKind } from '../../../config/theme';
 import type { ChainState } from '../../../domain/labs/chainModel';
-import { EnergyBlock } from '../../common/EnergyBlocks';
 import { Anchor } from '../stage/Anchor';
-import { StageBox } from '../stage/StageBox';
+import { StageImage } from '../stage/Sprite';
 import { BLOCK_SIZE, getBlockLayout, type BlockStage } from './chainLayout';
 
 interface ChainBlockProps {
@@ -17,7 +16,12 @@ interface ChainBlockProps {
 }
 
 /** One block on its way through the chain. It renders only when its kind changes. */
-export function ChainBlock({ blockIndex, state, sourceKind, usefulKind }: ChainBlockProps) {
+export const ChainBlock = memo(function ChainBlockView({
+  blockIndex,
+  state,
+  sourceKind,
+  usefulKind,
+}: ChainBlockProps) {
   const layout = useDerivedValue(() => getBlockLayout(state.value, blockIndex));
   const [stage, setStage] = useState<BlockStage>('source');
   useAnimatedReaction(
@@ -31,18 +35,21 @@ export function ChainBlock({ blockIndex, state, sourceKind, usefulKind }: ChainB
   const kinds = {
     source: sourceKind,
     electrical: 'electrical',
-    useful: usefulKind,
+    useful: usefulKind ?? sourceKind,
     thermal: 'thermal',
   } as const;
+  const kind = kinds[stage];
   return (
     <Anchor layout={layout} part="block">
-      <StageBox width={BLOCK_SIZE} style={styles.outline}>
-        <EnergyBlock kind={kinds[stage]} />
-      </StageBox>
+      <StageImage
+        image={`icons/energy-${kind}`}
+        width={BLOCK_SIZE}
+        style={[styles.block, { backgroundColor: ENERGY_COLORS[kind] }]}
+      />
     </Anchor>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  outline: { padding: 1, borderRadius: 8, backgroundColor: COLORS.surface },
+  block: { padding: 1, borderRadius: 4, borderWidth: 1, borderColor: COLORS.surface },
 });

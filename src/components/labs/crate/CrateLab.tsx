@@ -41,7 +41,6 @@ export function CrateLab({ session }: LabProps) {
   const layout = useDerivedValue(() => getCrateLayout(state.value));
   const { activity, isRaised } = summary;
   const isWorking = activity === 'slide' || activity === 'lift';
-  useFeedbackOnIncrease(summary.blockCount, 'tick');
   useFeedbackOnIncrease(activity === 'strain', 'bump');
 
   function getReadings() {

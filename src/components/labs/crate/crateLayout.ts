@@ -80,6 +80,5 @@ export function summarizeCrate(state: CrateState) {
   return {
     activity: state.activity,
     isRaised: state.targetHeightM > 0,
-    blockCount: Math.floor(state.workJ / WORK_BLOCK_J),
   };
 }

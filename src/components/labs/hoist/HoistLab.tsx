@@ -51,7 +51,6 @@ export function HoistLab({ session }: LabProps) {
   const { appleCount, targetLevel, level, blockCount, firstSolutionAppleCount } = summary;
   const hasFirstShape = session.challenge?.id === 'two-ways' && firstSolutionAppleCount !== null;
   const isSeekingSecondShape = hasFirstShape && !session.isCelebrating;
-  useFeedbackOnIncrease(level, 'tick');
   useFeedbackOnIncrease(appleCount, 'place');
 
   function getReadings() {

@@ -32,7 +32,7 @@ import {
   SHEAVE_RADIUS,
   summarizeMachine,
 } from './machineLayout';
-import { Ramp } from './Ramp';
+import { LENGTHEN_BUTTON_CENTER, Ramp } from './Ramp';
 
 const DEGUL_IMAGES = ['characters/degul-push', 'characters/degul-oops', 'labs/degul-lift'] as const;
 const MACHINE_IMAGES: Record<Machine, ImageName> = {
@@ -43,7 +43,7 @@ const MACHINE_IMAGES: Record<Machine, ImageName> = {
 };
 const GESTURES = [
   createSegment({ x: 264, y: 276 }, 0, -80),
-  createSegment({ x: 206, y: 326 }, -70, 0),
+  createSegment(LENGTHEN_BUTTON_CENTER, 0, 0),
   createSegment({ x: 232, y: 100 }, 0, 80),
 ] as const;
 const SHEAVE_WIDTH = 2 * SHEAVE_RADIUS + 8;
@@ -54,7 +54,6 @@ export function MachineLab({ session }: LabProps) {
   const layout = useDerivedValue(() => getMachineLayout(state.value));
   const { machine, effortN, isLifted, isTooHeavy } = summary;
   const hasPulley = machine === 'fixedPulley' || machine === 'movablePulley';
-  useFeedbackOnIncrease(summary.blockCount, 'tick');
   useFeedbackOnIncrease(summary.isStraining, 'bump');
   useFeedbackOnIncrease(isLifted, 'star');
 

@@ -12,6 +12,8 @@ import { GROUND_Y, STAGE_HEIGHT, STAGE_WIDTH } from '../stage/stageGeometry';
 import { StageLabel } from '../stage/StageLabel';
 import { DECK_EDGE, getRampFoot } from './machineLayout';
 
+export const LENGTHEN_BUTTON_CENTER = { x: 256, y: 90 };
+
 interface RampProps {
   lengthM: number;
   onChangeLength: (lengthM: number) => void;
@@ -45,7 +47,7 @@ export function Ramp({ lengthM, onChangeLength }: RampProps) {
           onPress={() => onChangeLength(lengthM - RAMP_STEP_M)}
         />
       </StageBox>
-      <StageBox at={{ x: 256, y: 90 }} width={64} isInteractive>
+      <StageBox at={LENGTHEN_BUTTON_CENTER} width={64} isInteractive>
         <IconButton
           icon="add"
           label={t('workLabs.machine.lengthen')}

@@ -1,5 +1,6 @@
 import {
   useDerivedValue,
+  useReducedMotion,
   useSharedValue,
   withSpring,
   type SharedValue,
@@ -22,8 +23,13 @@ export function SortableItem({ item, state, dispatch }: SortableItemProps) {
   const { image, width, x: homeX, y: homeY } = ITEM_SPRITES[item];
   const x = useSharedValue(homeX);
   const y = useSharedValue(homeY);
+  const isMotionReduced = useReducedMotion();
   const layout = useDerivedValue(() => ({
-    item: { ...getItemMotion(item, state.value.elapsedSec), x: x.value, y: y.value },
+    item: {
+      ...getItemMotion(item, isMotionReduced ? 0 : state.value.elapsedSec),
+      x: x.value,
+      y: y.value,
+    },
   }));
   return (
     <>

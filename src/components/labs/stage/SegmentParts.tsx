@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { CLAY_COLORS, COLORS, RADII, SHADOWS } from '../../../config/theme';
@@ -86,12 +86,16 @@ export function ForceArrow<Part extends string>({ layout, part }: SegmentProps<P
   );
 }
 
+const Dots = memo(function DotsView() {
+  return DOT_OFFSETS.map(x => (
+    <StageBox key={x} at={{ x, y: DOT_SIZE / 2 }} width={DOT_SIZE} style={styles.dot} />
+  ));
+});
+
 export function DottedDistance<Part extends string>(props: SegmentProps<Part>) {
   return (
     <Strip {...props} thickness={DOT_SIZE}>
-      {DOT_OFFSETS.map(x => (
-        <StageBox key={x} at={{ x, y: DOT_SIZE / 2 }} width={DOT_SIZE} style={styles.dot} />
-      ))}
+      <Dots />
     </Strip>
   );
 }

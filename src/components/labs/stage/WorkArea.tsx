@@ -1,8 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { CLAY_COLORS, COLORS, SHADOWS } from '../../../config/theme';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { StageBox } from './StageBox';
 import { useStageScale, type PartProps, type StagePoint } from './stageGeometry';
+
+/** Keeps floating-point error from leaving the last block uncounted. */
+const BLOCK_TOLERANCE = 1e-6;
 
 export interface WorkExtent {
   /** Both in cells, and possibly fractional. */
@@ -10,17 +16,41 @@ export interface WorkExtent {
   distance: number;
 }
 
-interface WorkAreaProps<Part extends string> extends PartProps<Part, WorkExtent> {
-  /** The bottom left corner. */
-  at: StagePoint;
+interface Grid {
   cellSize: number;
   columnCount: number;
   rowCount: number;
 }
 
-/** Shows work as a rectangle of blocks, with force across and distance upwards. */
+interface CellsProps extends Grid {
+  style: ViewStyle;
+}
+
+const Cells = memo(function CellsView({ cellSize, columnCount, rowCount, style }: CellsProps) {
+  const borderRadius = cellSize * useStageScale() * 0.2;
+  return Array.from({ length: columnCount * rowCount }, (_, index) => (
+    <StageBox
+      key={index}
+      at={{
+        x: ((index % columnCount) + 0.5) * cellSize,
+        y: (Math.floor(index / columnCount) + 0.5) * cellSize,
+      }}
+      width={cellSize * 0.92}
+      style={[style, { borderRadius }]}
+    />
+  ));
+});
+
+interface WorkAreaProps<Part extends string> extends PartProps<Part, WorkExtent>, Grid {
+  /** The bottom left corner. */
+  at: StagePoint;
+}
+
+/** Shows work as a rectangle of blocks, with force across and distance upwards. Each one ticks. */
 export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
   const { layout, part, at, cellSize, columnCount, rowCount } = props;
+  const playFeedback = useFeedback();
+  const grid = { cellSize, columnCount, rowCount };
   const cellPoints = cellSize * useStageScale();
   // The clipping view and its content move by opposite offsets, which leaves the blocks in place.
   function getOffsetStyle({ force, distance }: WorkExtent, sign: number) {
@@ -32,22 +62,16 @@ export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
       ],
     };
   }
+  useAnimatedReaction(
+    () => Math.floor(layout.value[part].force * layout.value[part].distance + BLOCK_TOLERANCE),
+    (blockCount, previousCount) => {
+      if (previousCount !== null && blockCount > previousCount) {
+        scheduleOnRN(playFeedback, 'tick');
+      }
+    },
+  );
   const clipStyle = useAnimatedStyle(() => getOffsetStyle(layout.value[part], 1));
   const contentStyle = useAnimatedStyle(() => getOffsetStyle(layout.value[part], -1));
-
-  function renderCells(style: ViewStyle) {
-    return Array.from({ length: columnCount * rowCount }, (_, index) => (
-      <StageBox
-        key={index}
-        at={{
-          x: ((index % columnCount) + 0.5) * cellSize,
-          y: (Math.floor(index / columnCount) + 0.5) * cellSize,
-        }}
-        width={cellSize * 0.92}
-        style={[style, { borderRadius: cellPoints * 0.2 }]}
-      />
-    ));
-  }
 
   return (
     <StageBox
@@ -58,10 +82,10 @@ export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
       anchorY={1}
       style={styles.clip}
     >
-      {renderCells(styles.emptyCell)}
+      <Cells {...grid} style={styles.emptyCell} />
       <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
         <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
-          {renderCells(styles.block)}
+          <Cells {...grid} style={styles.block} />
         </Animated.View>
       </Animated.View>
     </StageBox>
