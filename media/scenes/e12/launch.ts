@@ -1,0 +1,117 @@
+import {
+  animateHops,
+  blendGestures,
+  type Chapter,
+  drawAdult,
+  drawDegul,
+  drawDust,
+  drawHeadline,
+  drawLabel,
+  drawSetting,
+  drawShots,
+  drawSparkles,
+  type Frame,
+  getProgress,
+  getWave,
+} from '../../../scripts/video';
+import {
+  CLOSE_PAD,
+  drawCloseField,
+  drawPadShadow,
+  drawSafetyLine,
+  getStandingRocket,
+  SAFE_ADULT,
+  SAFE_DEGUL,
+  WIDE_PAD,
+} from './field';
+import { drawFlight, LANDING_TIME } from './flight';
+import { drawRocket } from './rocket';
+
+const WIDE_SHOT_SEC = 3;
+const LAUNCH_SEC = 3.7;
+const FLIGHT_TIME_PER_SEC = 2;
+const LANDING_SEC = LAUNCH_SEC + LANDING_TIME / FLIGHT_TIME_PER_SEC;
+
+function drawFizzing(frame: Frame): void {
+  const rocket = getStandingRocket(CLOSE_PAD);
+  const fizz = getProgress(frame.timeSec, -0.6, 3, 'linear');
+  drawCloseField(frame);
+  drawPadShadow(frame, CLOSE_PAD);
+  drawRocket(frame, { ...rocket, fizz, x: rocket.x + 1.5 * fizz * getWave(frame.timeSec, 0.13) });
+  drawLabel(frame, {
+    text: '식초와 베이킹 소다',
+    tone: 'highlight',
+    x: 420,
+    y: 460,
+    target: { x: rocket.x - 10, y: 460 },
+    fromSec: 0.3,
+  });
+  drawLabel(frame, {
+    text: '이산화 탄소',
+    tone: 'highlight',
+    x: 480,
+    y: 260,
+    target: { x: rocket.x - 10, y: 260 },
+    fromSec: 0.8,
+  });
+  drawHeadline(frame, '보글보글, 기체가 생겨요');
+}
+
+function drawLaunch(frame: Frame): void {
+  const { timeSec } = frame;
+  const cheerSec = LAUNCH_SEC + 0.9;
+  const gesture = blendGestures(timeSec, [
+    [LAUNCH_SEC, 'startle'],
+    [cheerSec, 'cheer'],
+  ]);
+  drawSetting(frame, 'field');
+  const lookAt = drawFlight(frame, WIDE_PAD, (timeSec - LAUNCH_SEC) * FLIGHT_TIME_PER_SEC);
+  drawDust(frame, { x: lookAt.x, y: WIDE_PAD.y, atSec: LANDING_SEC });
+  drawAdult(frame, { ...SAFE_ADULT, facing: 0.4, gesture, lookAt });
+  drawDegul(frame, {
+    ...SAFE_DEGUL,
+    ...animateHops(timeSec, [cheerSec + 0.2, cheerSec + 1.2]),
+    gesture,
+    lookAt,
+  });
+  drawSafetyLine(frame);
+  drawSparkles(frame, { x: 220, y: 260, atSec: cheerSec, radius: 200 });
+  drawHeadline(frame, '위로 솟아요!', { tone: 'success', fromSec: LAUNCH_SEC + 0.5 });
+}
+
+/** The thumbnail: the rocket is too small in the wide shot. */
+function drawLiftOff(frame: Frame): void {
+  const audience = { y: 476, facing: 0.4, gesture: 'cheer' } as const;
+  drawCloseField(frame);
+  drawAdult(frame, { ...SAFE_ADULT, ...audience, x: 440, size: 300 });
+  drawDegul(frame, { ...SAFE_DEGUL, ...audience, x: 280, size: 160, jump: 20 });
+  drawFlight(frame, { ...CLOSE_PAD, x: 840, y: 656 }, 0.58);
+}
+
+export const RESULT: Chapter = {
+  title: '결과: 발사!',
+  durationSec: 7.3,
+  lines: [
+    { speaker: 'degul', text: '우리 로켓은 보글보글!' },
+    { speaker: 'degul', text: '우아, 병이 위로 솟았어요!', atSec: LAUNCH_SEC + 0.3 },
+  ],
+  sounds: [
+    { name: 'bubbles', atSec: 0.2 },
+    { name: 'fizz', atSec: 1.8 },
+    { name: 'pop', atSec: LAUNCH_SEC },
+    { name: 'launch', atSec: LAUNCH_SEC },
+    { name: 'celebrate', atSec: LAUNCH_SEC + 0.9 },
+    { name: 'bump', atSec: LANDING_SEC },
+  ],
+  stillSec: LAUNCH_SEC,
+  draw(frame) {
+    if (frame.isStill) {
+      drawLiftOff(frame);
+    } else {
+      drawShots(frame, [
+        [0, drawFizzing],
+        [WIDE_SHOT_SEC, drawLaunch],
+      ]);
+    }
+  },
+};
