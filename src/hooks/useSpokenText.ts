@@ -15,7 +15,19 @@ export function useSpokenText(text: string | null, onEnd?: () => void): void {
       onEnd?.();
       return;
     }
-    speech.speakText(text, onEnd);
-    return () => speech.stopSpeech();
+    // The app has one voice. After this utterance ends, a stop would cut off another component's.
+    let isSpeaking = true;
+    speech.speakText(text, () => {
+      if (isSpeaking) {
+        isSpeaking = false;
+        onEnd?.();
+      }
+    });
+    return () => {
+      if (isSpeaking) {
+        isSpeaking = false;
+        speech.stopSpeech();
+      }
+    };
   }, [speech, text, onEnd, isScreenActive]);
 }
