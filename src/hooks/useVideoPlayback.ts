@@ -5,6 +5,22 @@ import type { VideoTimeline } from '../types/content';
 import { useIsScreenActive } from './useIsScreenActive';
 import { usePositionSaving } from './usePositionSaving';
 
+const SEEK_SETTLE_SEC = 1;
+
+interface Seek {
+  positionSec: number;
+  timeMs: number;
+}
+
+/** A native seek is asynchronous, so the player can still report the position from before it. */
+function isStaleProgress(reportedSec: number, lastSeek: Seek | null): boolean {
+  return (
+    lastSeek !== null &&
+    Date.now() - lastSeek.timeMs < SEEK_SETTLE_SEC * 1000 &&
+    Math.abs(reportedSec - lastSeek.positionSec) > SEEK_SETTLE_SEC
+  );
+}
+
 interface PlaybackOptions {
   timeline: VideoTimeline;
   /** Read once, at mount. */
@@ -23,6 +39,7 @@ export function useVideoPlayback({
   onSavePosition,
 }: PlaybackOptions) {
   const videoRef = useRef<VideoRef>(null);
+  const lastSeekRef = useRef<Seek | null>(null);
   const isScreenActive = useIsScreenActive();
   const [position, setPosition] = useState({
     positionSec: startSec,
@@ -45,6 +62,7 @@ export function useVideoPlayback({
 
   function seekTo(positionSec: number): void {
     videoRef.current?.seek(positionSec);
+    lastSeekRef.current = { positionSec, timeMs: Date.now() };
     setPositionSec(positionSec);
     setPhase(current => {
       if (positionSec >= position.durationSec) {
@@ -72,8 +90,7 @@ export function useVideoPlayback({
     handleLoad: ({ duration }: OnLoadData) =>
       setPosition(current => ({ ...current, durationSec: duration })),
     handleProgress({ currentTime }: OnProgressData) {
-      // A paused player can still report the position from before a seek.
-      if (isPlaying) {
+      if (isPlaying && !isStaleProgress(currentTime, lastSeekRef.current)) {
         setPositionSec(currentTime);
       }
     },

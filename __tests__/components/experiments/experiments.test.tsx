@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getExperiment } from '../../../src/content/experiments';
 import { getVideoTimeline } from '../../../src/content/getVideoTimeline';
 import type { ExperimentView } from '../../../src/types/records';
@@ -67,7 +67,7 @@ test('the video pauses at its prediction', async () => {
   await playTo(TIMELINE.predictionSec + 0.2);
 
   expect(getVideoProps().paused).toBe(true);
-  expect(screen.getByText(EXPERIMENT.prediction.question)).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: EXPERIMENT.prediction.question })).toBeOnTheScreen();
 });
 
 test.each(EXPERIMENT.prediction.choices)(
@@ -77,11 +77,43 @@ test.each(EXPERIMENT.prediction.choices)(
     await pressButton(label);
     expect(screen.queryByText(response)).toBeNull();
 
+    await advanceTime(1000);
     await reportPosition(TIMELINE.chapters.at(-2)!.startSec);
 
     expect(screen.getByText(response)).toBeOnTheScreen();
   },
 );
+
+test('a position reported from before the seek does not repeat the prediction', async () => {
+  await playTo(TIMELINE.predictionSec);
+  await pressButton(EXPERIMENT.prediction.choices[0]!.label);
+
+  await reportPosition(TIMELINE.predictionSec + 0.1);
+
+  expect(screen.queryByRole('heading', { name: EXPERIMENT.prediction.question })).toBeNull();
+});
+
+test('the prediction dialog does not open while the safety dialog closes', async () => {
+  await renderExperiment({ lastPositionSec: Math.ceil(TIMELINE.predictionSec) });
+  await pressButton('Play');
+
+  await pressButton('I promise');
+
+  expect(screen.queryByRole('heading', { name: EXPERIMENT.prediction.question })).toBeNull();
+});
+
+test('a reading that interrupts another one continues', async () => {
+  const { speech } = (await renderExperiment({}, [])).services;
+  await pressControl('tab', 'Summary note');
+  const [materialsButton, stepsButton] = screen.getAllByRole('button', { name: 'Read aloud' });
+  fireEvent.press(materialsButton!);
+  fireEvent.press(stepsButton!);
+  const [, endMaterialsReading] = speech.speakText.mock.calls[0]!;
+
+  act(() => endMaterialsReading!());
+
+  expect(speech.stopSpeech).not.toHaveBeenCalled();
+});
 
 test('90% of the video marks it watched', async () => {
   await playTo(TIMELINE.durationSec * 0.9);

@@ -45,7 +45,12 @@ export function ExperimentScreen({ route }: ScreenProps<'Experiment'>) {
   function acceptSafetyNote() {
     updateView(current => ({ ...current, safetyNoteSeen: true }));
     setDialog(null);
-    playback.play();
+    if (isPredictionDue(timeline, positionSec)) {
+      // iOS cannot present the prediction dialog while this one is still closing.
+      playback.playFrom(timeline.predictionSec - PREDICTION_PAUSE_SEC);
+    } else {
+      playback.play();
+    }
   }
 
   function choosePrediction(predictedChoiceIndex: number | null) {
