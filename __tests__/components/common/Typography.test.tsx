@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Platform, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { Typography } from '../../../src/components/common/Typography';
 import { TEXT_VARIANTS, type TextVariant } from '../../../src/config/typography';
 
@@ -50,6 +50,19 @@ test.each(VARIANTS)('regression 18: %s names a bundled font and no weight', vari
 
   expect(fontNames).toContain(style.fontFamily);
   expect(style.fontWeight).toBeUndefined();
+});
+
+test('the line height stops growing at the maximum font scale', () => {
+  const { maxFontScale, style: variantStyle } = TEXT_VARIANTS.title;
+  const systemFontScale = PixelRatio.getFontScale();
+  // Android's own scaling of a line height has no maximum.
+  const nativeScale = Platform.OS === 'android' ? systemFontScale : maxFontScale;
+
+  const { style, allowFontScaling } = renderText('영차', 'title');
+
+  const lineHeight = StyleSheet.flatten(style).lineHeight * (allowFontScaling ? nativeScale : 1);
+  expect(systemFontScale).toBeGreaterThan(maxFontScale);
+  expect(lineHeight).toBeCloseTo(variantStyle.lineHeight * maxFontScale);
 });
 
 test('sets a symbol that the display font lacks in the bold body font', () => {

@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
 import { COLORS, type ColorName } from '../../config/theme';
 import {
   FONT_FAMILIES,
@@ -33,11 +33,16 @@ export function Typography({
   variant = 'body',
   color = 'text',
   isCentered = false,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
 }: TypographyProps) {
-  const { style: variantStyle, maxFontScale } = TEXT_VARIANTS[variant];
+  const variantStyle = TEXT_VARIANTS[variant].style;
+  const maxFontScale = maxFontSizeMultiplier ?? TEXT_VARIANTS[variant].maxFontScale;
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  // Android applies `maxFontSizeMultiplier` to the font size but not to the line height.
+  const isScaledNatively = Platform.OS !== 'android';
   const isDisplayFont = variantStyle.fontFamily === FONT_FAMILIES.display;
   const hasWordJoiners = typeof children === 'string' && keepWordsWhole(children) !== children;
 
@@ -51,12 +56,17 @@ export function Typography({
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
+      allowFontScaling={isScaledNatively}
       maxFontSizeMultiplier={maxFontScale}
       accessibilityLabel={hasWordJoiners ? children : undefined}
       {...textProps}
       style={[
         styles.base,
         variantStyle,
+        !isScaledNatively && {
+          fontSize: variantStyle.fontSize * fontScale,
+          lineHeight: variantStyle.lineHeight * fontScale,
+        },
         { color: COLORS[color] },
         isCentered && styles.centered,
         style,
