@@ -12,7 +12,9 @@ interface DialogProps extends EmptyStateProps {
 
 /** A modal question. It is visible while it is mounted. */
 export function Dialog({ onRequestClose, ...contentProps }: DialogProps) {
-  const { insets, isTablet } = useScreenGeometry();
+  const { width, height, insets, isTablet } = useScreenGeometry();
+  // iOS rotates to a modal's own orientations, and a phone is in landscape for a full-screen video.
+  const phoneOrientation = width > height ? 'landscape' : 'portrait';
   const padding = {
     paddingTop: insets.top + SPACING.sm,
     paddingBottom: insets.bottom + SPACING.lg,
@@ -24,7 +26,7 @@ export function Dialog({ onRequestClose, ...contentProps }: DialogProps) {
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={
-        isTablet ? ['portrait', 'portrait-upside-down', 'landscape'] : ['portrait']
+        isTablet ? ['portrait', 'portrait-upside-down', 'landscape'] : [phoneOrientation]
       }
       onRequestClose={onRequestClose}
     >
