@@ -1,8 +1,11 @@
+import { Platform } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config/theme';
 
 const TABLET_SHORTEST_EDGE = 600;
 const COMPACT_HEIGHT = 700;
+/** On Android `all` overrides the user's rotation lock. On iOS `default` omits upside-down. */
+const TABLET_ORIENTATION = Platform.OS === 'android' ? 'default' : 'all';
 
 /** Reads the measured root view, because the window size is stale in a resizable iPad window. */
 export function useScreenGeometry() {
@@ -17,6 +20,6 @@ export function useScreenGeometry() {
     isTablet,
     isCompact: height < COMPACT_HEIGHT,
     contentWidth: Math.floor(Math.min(SIZES.contentMaxWidth, availableWidth)),
-    defaultOrientation: isTablet ? 'all' : 'portrait_up',
+    defaultOrientation: isTablet ? TABLET_ORIENTATION : 'portrait_up',
   } as const;
 }
