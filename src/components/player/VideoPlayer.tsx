@@ -32,7 +32,10 @@ export interface VideoPlayerProps {
   onError: () => void;
 }
 
-/** Both layouts keep one tree, because remounting the native player would restart the video. */
+/**
+ * Both layouts keep one tree, because remounting the native player would restart the video.
+ * `collapsable={false}` keeps view flattening from moving the player to another native parent.
+ */
 export function VideoPlayer(props: VideoPlayerProps) {
   const { playback, uri, posterUri, notice, isFullScreen } = props;
   const { t } = useTranslation();
@@ -71,8 +74,8 @@ export function VideoPlayer(props: VideoPlayerProps) {
 
   return (
     <>
-      <View style={isFullScreen ? styles.fullScreen : styles.card}>
-        <View style={isFullScreen ? StyleSheet.absoluteFill : styles.picture}>
+      <View collapsable={false} style={isFullScreen ? styles.fullScreen : styles.card}>
+        <View collapsable={false} style={isFullScreen ? StyleSheet.absoluteFill : styles.picture}>
           {uri && <VideoSurface uri={uri} playback={playback} onError={props.onError} />}
           {(!uri || (positionSec === 0 && !isPlaying)) && (
             <Image
