@@ -36,6 +36,15 @@ test('the demonstration hand leaves at the first heating', async () => {
   expect(screen.queryByTestId('demonstration-hand')).toBeNull();
 });
 
+test("VoiceOver's double tap starts the burner", async () => {
+  await openLevel(1);
+
+  fireEvent(screen.getByRole('button', { name: 'Hold to heat' }), 'accessibilityTap');
+  await advanceTime(100);
+
+  expect(screen.queryByTestId('demonstration-hand')).toBeNull();
+});
+
 test('a landing with three lives saves 100 points', async () => {
   await openLevel(1);
 

@@ -49,7 +49,8 @@ export function HeatButton({ isHeating, isDemonstrating, onHeatStart }: HeatButt
     ],
   }));
 
-  // A screen reader cannot hold a button, so its double tap toggles the burner.
+  // A screen reader cannot hold a button, so its double tap toggles the burner. TalkBack sends that
+  // as the `activate` action, and VoiceOver as an accessibility tap.
   function toggleHeat() {
     const isStarting = !isHeating.get();
     isHeating.set(isStarting);
@@ -67,6 +68,7 @@ export function HeatButton({ isHeating, isDemonstrating, onHeatStart }: HeatButt
         accessibilityHint={t('balloon.heatHint')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={toggleHeat}
+        onAccessibilityTap={toggleHeat}
         style={[styles.button, isCompact && styles.compactButton, pressStyle]}
       >
         <Gradient colors={BUTTON_FINISHES.primary.gradient} borderRadius={RADII.pill} />

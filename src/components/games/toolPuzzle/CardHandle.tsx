@@ -74,6 +74,7 @@ export function CardHandle(props: CardHandleProps) {
         aria-disabled={isDisabled}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={onTap}
+        onAccessibilityTap={onTap}
         style={[styles.handle, rectangle]}
       >
         <Animated.View style={[styles.content, pressStyle]}>{props.children}</Animated.View>
