@@ -21,6 +21,8 @@ export interface ScreenLayoutProps {
   underlay?: ReactNode;
   /** Drawn over everything else, edge to edge. */
   overlay?: ReactNode;
+  /** Hides everything under the overlay from screen readers. `View` ignores `aria-modal`. */
+  isOverlayModal?: boolean;
   /** Hides the bars and removes the margins without remounting the children. */
   isImmersive?: boolean;
   hasDarkScene?: boolean;
@@ -49,25 +51,27 @@ export function Screen(props: ScreenLayoutProps) {
         />
       )}
       <SceneBackground name={props.background} />
-      {props.underlay}
-      {!isImmersive && (
-        <View style={[styles.topBar, column, { marginTop: insets.top }]}>{topBar}</View>
-      )}
-      {layout === 'scroll' && (
-        <ScrollView
-          ref={props.scrollViewRef}
-          scrollEnabled={!isImmersive}
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={isImmersive ? styles.fill : contentStyle}
-        >
-          {children}
-        </ScrollView>
-      )}
-      {layout === 'fixed' && <View style={[contentStyle, styles.fill]}>{children}</View>}
-      {layout === 'bleed' && <View style={styles.fill}>{children}</View>}
-      {footer && !isImmersive && (
-        <View style={[styles.footer, column, { paddingBottom: bottomPadding }]}>{footer}</View>
-      )}
+      <View collapsable={false} aria-hidden={props.isOverlayModal} style={styles.fill}>
+        {props.underlay}
+        {!isImmersive && (
+          <View style={[styles.topBar, column, { marginTop: insets.top }]}>{topBar}</View>
+        )}
+        {layout === 'scroll' && (
+          <ScrollView
+            ref={props.scrollViewRef}
+            scrollEnabled={!isImmersive}
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={isImmersive ? styles.fill : contentStyle}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {layout === 'fixed' && <View style={[contentStyle, styles.fill]}>{children}</View>}
+        {layout === 'bleed' && <View style={styles.fill}>{children}</View>}
+        {footer && !isImmersive && (
+          <View style={[styles.footer, column, { paddingBottom: bottomPadding }]}>{footer}</View>
+        )}
+      </View>
       <View style={styles.overlay}>{props.overlay}</View>
     </View>
   );

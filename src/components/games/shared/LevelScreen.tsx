@@ -57,6 +57,7 @@ export function LevelScreen({
     <Screen
       layout="fixed"
       {...screenProps}
+      isOverlayModal={outcome !== null && !isResultHidden}
       topBar={
         <TopBar title={t('games.level', { levelIndex })}>
           {status}
