@@ -145,6 +145,23 @@ test('introduces an invention before its first level', async () => {
   expect(screen.getByText('Geojunggi, the crane')).toBeOnTheScreen();
 });
 
+test('the pause dialog does not open over an introduction', async () => {
+  await openLevel(21);
+
+  await changeAppState('background');
+  await changeAppState('active');
+
+  expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
+});
+
+test('the result hides the board from screen readers', async () => {
+  await openLevel(1);
+
+  await runToResult();
+
+  expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+});
+
 describe('the energy replay', () => {
   beforeEach(async () => {
     await openLevel(1);

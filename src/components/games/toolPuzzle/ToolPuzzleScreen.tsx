@@ -74,6 +74,11 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
     dispatch(action);
   }
 
+  function closeIntroduction() {
+    pause.setIsPaused(false);
+    setIsIntroducing(false);
+  }
+
   function handleResultHint() {
     pause.setIsPaused(false);
     dispatch({ type: 'requestHint' });
@@ -85,7 +90,8 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
       game="tools"
       levelIndex={levelIndex}
       background="backgrounds/laboratory"
-      pause={pause}
+      // iOS presents one modal at a time, so the pause dialog must not join the introduction.
+      pause={{ ...pause, isPaused: pause.isPaused && !isIntroducing }}
       outcome={outcome}
       isResultHidden={isReacting || isReplaying}
       onRetry={() => dispatch({ type: 'retry' })}
@@ -122,7 +128,7 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
       overlay={
         isIntroducing &&
         config.theme !== 'workshop' && (
-          <InventionDialog theme={config.theme} onClose={() => setIsIntroducing(false)} />
+          <InventionDialog theme={config.theme} onClose={closeIntroduction} />
         )
       }
     >
