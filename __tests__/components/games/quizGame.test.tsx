@@ -55,6 +55,31 @@ test('the timer stops in the background until the child resumes', async () => {
   expect(screen.getByTestId('seconds-left')).toHaveTextContent('18');
 });
 
+describe('the question whether to leave', () => {
+  beforeEach(async () => {
+    await startRound();
+    await answerQuestion(true);
+    await pressButton('Next');
+    await advanceTime(1500);
+    await pressButton('Close');
+  });
+
+  test('stops the timer', async () => {
+    await advanceTime(3000);
+
+    expect(screen.getByTestId('seconds-left', { includeHiddenElements: true })).toHaveTextContent(
+      '18',
+    );
+  });
+
+  test('is not replaced by the pause dialog in the background', async () => {
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
+  });
+});
+
 test('a round is recorded without topic stars', async () => {
   await startRound();
 

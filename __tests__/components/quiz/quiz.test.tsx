@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getVideoTimeline } from '../../../src/content/getVideoTimeline';
+import { getTopic } from '../../../src/content/topics';
 import { splitSyllables } from '../../../src/domain/quizSession';
 import { DEFAULT_DOCUMENTS } from '../../../src/store/documentFormat';
 import type { QuizType } from '../../../src/types/content';
@@ -7,7 +8,7 @@ import type { Documents } from '../../../src/types/records';
 import { answerQuestion, finishQuiz, getShownQuestion } from '../../../test/answerQuiz';
 import { createTopicProgress } from '../../../test/createRecords';
 import { advanceTime, pressButton, readStoredDocuments, renderApp } from '../../../test/renderApp';
-import { getVideoProps } from '../../../test/videoEvents';
+import { fireVideoEvent, getVideoProps } from '../../../test/videoEvents';
 
 jest.useFakeTimers();
 
@@ -65,6 +66,25 @@ describe('a topic quiz', () => {
       quizAttempts: [],
       missedQuestions: [],
     });
+  });
+
+  test('leaving from a screen above returns to the quiz to ask', async () => {
+    const { services } = await renderApp({
+      route: { name: 'Learn' },
+      documents: { topicProgress: [createTopicProgress({ animationWatched: true })] },
+      readyPackIds: ['pack-1', 'pack-2'],
+    });
+    services.packSource.isOffline = true;
+    await pressButton(getTopic('t1').title);
+    await pressButton('O/X Quiz');
+    await answerQuestion(false);
+    await pressButton('See it in the lesson');
+    await fireVideoEvent('error');
+    await pressButton('Download again');
+
+    await pressButton('Go to the lessons');
+
+    expect(screen.getByText('Leave the quiz?')).toBeVisible();
   });
 
   test('tapping a placed syllable takes it back', async () => {

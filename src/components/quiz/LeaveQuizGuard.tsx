@@ -1,4 +1,9 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -6,12 +11,14 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 
 interface LeaveQuizGuardProps {
   hasAnswers: boolean;
+  onDialogChange?: (isOpen: boolean) => void;
 }
 
 /** Asks before Close, Back or the back swipe discards the answers of an unfinished quiz. */
-export function LeaveQuizGuard({ hasAnswers }: LeaveQuizGuardProps) {
+export function LeaveQuizGuard({ hasAnswers, onDialogChange }: LeaveQuizGuardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const route = useRoute();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasAnswers, ({ data: { action } }) => {
@@ -19,9 +26,19 @@ export function LeaveQuizGuard({ hasAnswers }: LeaveQuizGuardProps) {
     if (action.type === 'REPLACE') {
       navigation.dispatch(action);
     } else {
+      // A screen above can also close the quiz, and iOS shows no modal of a covered screen.
+      if (!navigation.isFocused()) {
+        navigation.dispatch(StackActions.popTo(route.name, route.params));
+      }
       setPendingAction(action);
+      onDialogChange?.(true);
     }
   });
+
+  function closeDialog() {
+    setPendingAction(null);
+    onDialogChange?.(false);
+  }
 
   return (
     pendingAction && (
@@ -30,7 +47,7 @@ export function LeaveQuizGuard({ hasAnswers }: LeaveQuizGuardProps) {
         message={t('quiz.leaveMessage')}
         cancelLabel={t('quiz.stay')}
         confirmLabel={t('quiz.leave')}
-        onCancel={() => setPendingAction(null)}
+        onCancel={closeDialog}
         onConfirm={() => navigation.dispatch(pendingAction)}
       />
     )

@@ -32,6 +32,7 @@ export function QuizGameRound({ onRestart, onFinish }: QuizGameRoundProps) {
   const { t } = useTranslation();
   const playFeedback = useFeedback();
   const { isPaused, setIsPaused } = useGamePause();
+  const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
   const [points, setPoints] = useState(0);
   const quiz = useQuizSession({
     drawQuestions: () => drawGameQuestions(QUIZ_QUESTIONS, shuffle),
@@ -41,7 +42,7 @@ export function QuizGameRound({ onRestart, onFinish }: QuizGameRoundProps) {
   const isAnswered = isCurrentQuestionAnswered(quiz.session);
   const remainingSec: number = useCountdown({
     durationSec: QUESTION_TIME_LIMIT_SEC,
-    isRunning: !isAnswered && !isPaused,
+    isRunning: !isAnswered && !isPaused && !isLeaveDialogOpen,
     runIndex: quiz.session.questionIndex,
     onTimeout: () => quiz.submitAnswer(null),
   });
@@ -52,6 +53,12 @@ export function QuizGameRound({ onRestart, onFinish }: QuizGameRoundProps) {
       playFeedback('tick');
     }
   }, [playFeedback, remainingSec]);
+
+  function handleLeaveDialogChange(isOpen: boolean) {
+    // This dialog stands in for the pause dialog, because iOS presents one modal at a time.
+    setIsPaused(false);
+    setIsLeaveDialogOpen(isOpen);
+  }
 
   function dismissExplanation() {
     // Visiting a glossary entry or a lesson from the explanation has paused the game.
@@ -91,10 +98,13 @@ export function QuizGameRound({ onRestart, onFinish }: QuizGameRoundProps) {
         </Pill>
       }
       overlay={
-        isPaused && !isAnswered ? (
+        isPaused && !isAnswered && !isLeaveDialogOpen ? (
           <PauseDialog onResume={() => setIsPaused(false)} onRetry={onRestart} />
         ) : (
-          <LeaveQuizGuard hasAnswers={quiz.session.answers.length > 0} />
+          <LeaveQuizGuard
+            hasAnswers={quiz.session.answers.length > 0}
+            onDialogChange={handleLeaveDialogChange}
+          />
         )
       }
     />
