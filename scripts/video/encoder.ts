@@ -10,12 +10,13 @@ import type { Video } from './video';
 const WIDTH_PX = 960;
 const HEIGHT_PX = 540;
 const FRAMES_PER_SEC = 30;
+const DEFAULT_RATE_FACTOR = 28;
 
 const INPUT_OPTIONS = `-f rawvideo -pix_fmt rgba -s ${WIDTH_PX}x${HEIGHT_PX} -r ${FRAMES_PER_SEC}`;
 const OUTPUT_OPTIONS = [
   '-vf scale=out_color_matrix=bt709:out_range=tv,format=yuv420p',
   '-colorspace bt709 -color_primaries bt709 -color_trc bt709',
-  '-c:v libx264 -preset faster -tune animation -crf 28 -g 150 -level 3.1 -threads 2',
+  '-c:v libx264 -preset faster -tune animation -g 150 -level 3.1 -threads 2',
   '-c:a aac -b:a 40k -movflags +faststart',
 ].join(' ');
 
@@ -30,7 +31,8 @@ async function* renderPixels({ scene, chapters, durationSec }: Video): AsyncGene
 
 async function encodeVideo(video: Video, wavPath: string, outputPath: string): Promise<void> {
   const inputs = [...`-v error ${INPUT_OPTIONS} -i - -i`.split(' '), wavPath];
-  const ffmpeg = spawn('ffmpeg', [...inputs, ...OUTPUT_OPTIONS.split(' '), outputPath], {
+  const options = `${OUTPUT_OPTIONS} -crf ${video.scene.rateFactor ?? DEFAULT_RATE_FACTOR}`;
+  const ffmpeg = spawn('ffmpeg', [...inputs, ...options.split(' '), outputPath], {
     stdio: ['pipe', 'inherit', 'inherit'],
   });
   const exit = new Promise<number | null>((resolve, reject) => {

@@ -43,6 +43,8 @@ export interface Chapter {
 export interface Scene {
   kind: 'lesson' | 'experiment';
   music: MusicMood;
+  /** The x264 CRF. The default is 28; each step up makes the picture about 10% smaller. */
+  rateFactor?: number;
   chapters: Chapter[];
 }
 

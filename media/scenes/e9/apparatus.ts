@@ -1,0 +1,139 @@
+import {
+  drawArtPart,
+  drawBackground,
+  drawDistanceLine,
+  drawGroundShadow,
+  drawGuideLine,
+  drawHand,
+  drawRuler,
+  type Frame,
+  getProgress,
+  type Point,
+} from '../../../scripts/video';
+import {
+  BOOKS,
+  CUP,
+  FLOOR_Y,
+  FOOT,
+  getMarbleState,
+  getTrackPoint,
+  MARBLE_RADIUS,
+  type MarbleRun,
+  PIXELS_PER_CM,
+  SLOPE_ANGLE,
+} from './marbleRun';
+
+export const PROPS_ART = 'video/e9/props';
+export const BOOK_COUNT = 4;
+export const HAND_SIZE = 110;
+export const RELEASE_ARM_ANGLE = -0.75;
+export const HEIGHT_RULER_X = 126;
+
+const HIDDEN_MARBLE_OPACITY = 0.6;
+
+export function drawRoom(frame: Frame): void {
+  drawBackground(frame, 'video/e9/room');
+}
+
+export function drawBooks(frame: Frame): void {
+  drawGroundShadow(frame, { x: BOOKS.rightX - 70, y: FLOOR_Y, width: 190 });
+  for (let index = 0; index < BOOK_COUNT; index++) {
+    drawArtPart(frame.context, PROPS_ART, `book-${index}`, { x: BOOKS.rightX, y: FLOOR_Y });
+  }
+}
+
+/** Draws the folded cardboard with its lower end at `foot`. `drawInside` goes between its walls. */
+export function drawGutter(
+  { context }: Frame,
+  foot: Point,
+  rotation: number,
+  drawInside?: () => void,
+): void {
+  drawArtPart(context, PROPS_ART, 'gutter-back', { ...foot, rotation });
+  drawInside?.();
+  drawArtPart(context, PROPS_ART, 'gutter-front', { ...foot, rotation });
+}
+
+export function drawMarble({ context }: Frame, distance: number, opacity = 1): void {
+  drawArtPart(context, PROPS_ART, 'marble', {
+    ...getTrackPoint(distance),
+    rotation: distance / MARBLE_RADIUS,
+    opacity,
+  });
+}
+
+/** Draws the upturned cup with the centre of its rim at (`x`, `y`). */
+export function drawCup(
+  frame: Frame,
+  placement: Point & { scale?: number },
+  hasDoorway = true,
+): void {
+  drawArtPart(frame.context, PROPS_ART, 'cup', placement);
+  if (hasDoorway) {
+    drawArtPart(frame.context, PROPS_ART, 'doorway', placement);
+  }
+}
+
+export function drawSlide(frame: Frame, drawInside?: () => void): void {
+  drawGroundShadow(frame, {
+    x: (BOOKS.rightX + FOOT.x) / 2,
+    y: FLOOR_Y,
+    width: 460,
+    elevation: 120,
+  });
+  drawBooks(frame);
+  drawGutter(frame, FOOT, SLOPE_ANGLE, drawInside);
+}
+
+export function drawStandingCup(frame: Frame, slide: number): void {
+  drawGroundShadow(frame, { x: CUP.startX + slide, y: FLOOR_Y, width: 170 });
+  drawCup(frame, { x: CUP.startX + slide, y: FLOOR_Y });
+}
+
+/** Draws the slide, the marble and the cup. The marble shows faintly through the cup. */
+export function drawMarbleRun(frame: Frame, run: MarbleRun): void {
+  const { distance, slide } = getMarbleState(frame.timeSec, run);
+  const cupLeftX = CUP.startX - CUP.halfWidth;
+  drawSlide(frame, () => drawMarble(frame, distance));
+  drawStandingCup(frame, slide);
+  if (distance > -MARBLE_RADIUS) {
+    drawMarble(frame, distance, HIDDEN_MARBLE_OPACITY);
+  }
+  drawDistanceLine(frame, {
+    from: { x: cupLeftX, y: FLOOR_Y - 30 },
+    to: { x: cupLeftX + slide, y: FLOOR_Y - 30 },
+  });
+}
+
+export function drawHeightRuler(frame: Frame): void {
+  drawRuler(frame, {
+    x: HEIGHT_RULER_X,
+    y: FLOOR_Y,
+    length: 9 * PIXELS_PER_CM,
+    marks: ['0', '3', '6', '9'],
+    isVertical: true,
+    subdivisionCount: 3,
+  });
+}
+
+/** Draws the level of `heightCm` from the ruler to the slope. */
+export function drawHeightGuide(frame: Frame, heightCm: number): void {
+  const y = FLOOR_Y - heightCm * PIXELS_PER_CM;
+  const slopeX = FOOT.x - (FLOOR_Y - y) / Math.tan(SLOPE_ANGLE);
+  drawGuideLine(frame, { from: { x: HEIGHT_RULER_X, y }, to: { x: slopeX, y } });
+}
+
+/** Draws the hand that holds the marble at its release point, and lets go without a push. */
+export function drawReleasingHand(frame: Frame, run: MarbleRun): void {
+  const { timeSec } = frame;
+  const start = getTrackPoint(getMarbleState(run.releaseSec, run).distance);
+  const retreat = getProgress(timeSec, run.releaseSec - 0.1, 0.7, 'in');
+  drawHand(frame.context, {
+    x: start.x + 16 + 100 * retreat,
+    y: start.y - 22 - 260 * getProgress(timeSec, run.releaseSec - 0.1, 0.7, 'out'),
+    shape: 'pinch',
+    size: HAND_SIZE,
+    armAngle: RELEASE_ARM_ANGLE,
+    opacity: 1 - retreat,
+  });
+}
