@@ -6,11 +6,11 @@ import {
   COLORS,
   drawArt,
   drawArtPart,
-  drawConfetti,
   drawDegul,
   drawGroundShadow,
   drawHeadline,
   drawOwl,
+  drawSparkles,
   drawStroke,
   type Frame,
   getPulse,
@@ -143,6 +143,6 @@ export const SUMMARY: Chapter = {
       [OUTPUT_SEC + 1, '소리', 'sound', '+'],
       [OUTPUT_SEC + 1.6, '열', 'thermal', '+'],
     ]);
-    drawConfetti(frame, 10.8);
+    drawSparkles(frame, { x: 1090, y: 400, atSec: 11, radius: 170 });
   },
 };

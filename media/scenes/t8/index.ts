@@ -8,6 +8,7 @@ import { SUMMARY } from './summary';
 export const SCENE: Scene = {
   kind: 'lesson',
   music: 'gentle',
+  rateFactor: 30,
   chapters: [
     ROLLING_TO_A_STOP,
     FINDING_THE_BLOCKS,
