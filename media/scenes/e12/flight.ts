@@ -17,7 +17,7 @@ import { drawRocket, LIQUID_COLOR, PROPS, ROCKET, VINEGAR_FILL } from './rocket'
 
 // Flight time is measured in thrust durations, and lengths are in rocket units.
 const NET_THRUST_ACCELERATION = 900;
-const GRAVITY = 400;
+const GRAVITY = 600;
 const JET_SPEED = 2600;
 const BURNOUT_HEIGHT = NET_THRUST_ACCELERATION / 2;
 const DROP_COUNT = 22;
@@ -102,7 +102,7 @@ export function drawFlight(frame: Frame, pad: LaunchPad, time: number): Point {
   const standing = getStandingRocket(pad);
   const height = getFlightHeight(time) * pad.scale;
   const descent = getProgress(time, APEX_TIME, LANDING_TIME - APEX_TIME, 'linear');
-  const center = { x: standing.x + 230 * pad.scale * descent, y: standing.y - height };
+  const center = { x: standing.x + 160 * pad.scale * descent, y: standing.y - height };
   drawPadShadow(frame, { ...pad, x: center.x }, Math.max(0, height));
   if (time > 0) {
     drawGroup(frame, pad, () => {

@@ -27,17 +27,24 @@ import {
 import { drawFlight, LANDING_TIME } from './flight';
 import { drawRocket } from './rocket';
 
-const WIDE_SHOT_SEC = 3;
-const LAUNCH_SEC = 3.7;
-const FLIGHT_TIME_PER_SEC = 2;
-const LANDING_SEC = LAUNCH_SEC + LANDING_TIME / FLIGHT_TIME_PER_SEC;
+const LAUNCH_SEC = 2.9;
+const WIDE_SHOT_SEC = 3.7;
+const FLIGHT_TIME_PER_SEC = 1.4;
+/** The wide shot repeats the end of the thrust, so that the cut does not hide the climb. */
+const WIDE_LAUNCH_SEC = 3.4;
+const LANDING_SEC = WIDE_LAUNCH_SEC + LANDING_TIME / FLIGHT_TIME_PER_SEC;
+const CHEER_SEC = 4.6;
 
 function drawFizzing(frame: Frame): void {
   const rocket = getStandingRocket(CLOSE_PAD);
   const fizz = getProgress(frame.timeSec, -0.6, 3, 'linear');
   drawCloseField(frame);
-  drawPadShadow(frame, CLOSE_PAD);
-  drawRocket(frame, { ...rocket, fizz, x: rocket.x + 1.5 * fizz * getWave(frame.timeSec, 0.13) });
+  if (frame.timeSec < LAUNCH_SEC) {
+    drawPadShadow(frame, CLOSE_PAD);
+    drawRocket(frame, { ...rocket, fizz, x: rocket.x + 1.5 * fizz * getWave(frame.timeSec, 0.13) });
+  } else {
+    drawFlight(frame, CLOSE_PAD, (frame.timeSec - LAUNCH_SEC) * FLIGHT_TIME_PER_SEC);
+  }
   drawLabel(frame, {
     text: '식초와 베이킹 소다',
     tone: 'highlight',
@@ -45,6 +52,7 @@ function drawFizzing(frame: Frame): void {
     y: 460,
     target: { x: rocket.x - 10, y: 460 },
     fromSec: 0.3,
+    toSec: LAUNCH_SEC,
   });
   drawLabel(frame, {
     text: '이산화 탄소',
@@ -52,31 +60,31 @@ function drawFizzing(frame: Frame): void {
     x: 480,
     y: 260,
     target: { x: rocket.x - 10, y: 260 },
-    fromSec: 0.8,
+    fromSec: 0.6,
+    toSec: LAUNCH_SEC,
   });
-  drawHeadline(frame, '보글보글, 기체가 생겨요');
+  drawHeadline(frame, '우리 로켓 속에 기체가 생겨요', { toSec: LAUNCH_SEC });
 }
 
 function drawLaunch(frame: Frame): void {
   const { timeSec } = frame;
-  const cheerSec = LAUNCH_SEC + 0.9;
   const gesture = blendGestures(timeSec, [
     [LAUNCH_SEC, 'startle'],
-    [cheerSec, 'cheer'],
+    [CHEER_SEC, 'cheer'],
   ]);
   drawSetting(frame, 'field');
-  const lookAt = drawFlight(frame, WIDE_PAD, (timeSec - LAUNCH_SEC) * FLIGHT_TIME_PER_SEC);
+  const lookAt = drawFlight(frame, WIDE_PAD, (timeSec - WIDE_LAUNCH_SEC) * FLIGHT_TIME_PER_SEC);
   drawDust(frame, { x: lookAt.x, y: WIDE_PAD.y, atSec: LANDING_SEC });
   drawAdult(frame, { ...SAFE_ADULT, facing: 0.4, gesture, lookAt });
   drawDegul(frame, {
     ...SAFE_DEGUL,
-    ...animateHops(timeSec, [cheerSec + 0.2, cheerSec + 1.2]),
+    ...animateHops(timeSec, [CHEER_SEC + 0.2, CHEER_SEC + 1.2]),
     gesture,
     lookAt,
   });
-  drawSafetyLine(frame);
-  drawSparkles(frame, { x: 220, y: 260, atSec: cheerSec, radius: 200 });
-  drawHeadline(frame, '위로 솟아요!', { tone: 'success', fromSec: LAUNCH_SEC + 0.5 });
+  drawSafetyLine(frame, WIDE_SHOT_SEC + 0.2);
+  drawSparkles(frame, { x: 220, y: 260, atSec: CHEER_SEC, radius: 200 });
+  drawHeadline(frame, '위로 솟아요!', { tone: 'success', fromSec: WIDE_SHOT_SEC + 0.2 });
 }
 
 /** The thumbnail: the rocket is too small in the wide shot. */
@@ -90,17 +98,17 @@ function drawLiftOff(frame: Frame): void {
 
 export const RESULT: Chapter = {
   title: '결과: 발사!',
-  durationSec: 7.3,
+  durationSec: 7.5,
   lines: [
-    { speaker: 'degul', text: '우리 로켓은 보글보글!' },
-    { speaker: 'degul', text: '우아, 병이 위로 솟았어요!', atSec: LAUNCH_SEC + 0.3 },
+    { speaker: 'degul', text: '우리 로켓은 잘 날까요?' },
+    { speaker: 'degul', text: '우아, 병이 위로 솟았어요!', atSec: WIDE_SHOT_SEC },
   ],
   sounds: [
     { name: 'bubbles', atSec: 0.2 },
     { name: 'fizz', atSec: 1.8 },
     { name: 'pop', atSec: LAUNCH_SEC },
     { name: 'launch', atSec: LAUNCH_SEC },
-    { name: 'celebrate', atSec: LAUNCH_SEC + 0.9 },
+    { name: 'celebrate', atSec: CHEER_SEC },
     { name: 'bump', atSec: LANDING_SEC },
   ],
   stillSec: LAUNCH_SEC,

@@ -29,9 +29,9 @@ const SKY_OVERLAP = 90;
 const SKY_CLOUDS = [
   { x: 1130, y: -130, width: 300 },
   { x: 180, y: -230, width: 260 },
-  { x: 1130, y: -520, width: 240 },
-  { x: 640, y: -520, width: 330 },
-  { x: 1090, y: -800, width: 200 },
+  { x: 1160, y: -350, width: 240 },
+  { x: 620, y: -250, width: 330 },
+  { x: 1090, y: -560, width: 200 },
 ];
 const BLOCK_COUNT = 6;
 

@@ -244,7 +244,7 @@ export const RESULT: Chapter = {
       text: '날카로워요',
       tone: 'danger',
       x: 150,
-      y: 514,
+      y: 492,
       fromSec: POP_SEC + CAP_FLIGHT_SEC + 0.4,
     });
     drawSlowMotionTag(frame, { fromSec: PRESS_SEC, toSec: COMPARE_SEC + 0.6 });
