@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { getLab, type Lab } from '../content/labs';
-import { getCompletedChallengeIds, recordChallenge } from '../domain/labs/labProgress';
+import { getCompletedChallengeIds, recordChallenge } from '../domain/labProgress';
 import { useAppContext } from './useAppContext';
 import { useDemonstration } from './useDemonstration';
 import { useDocument } from './useDocument';

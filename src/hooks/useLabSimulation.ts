@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { LabModel } from '../domain/labs/labModel';
@@ -19,7 +19,11 @@ export function useLabSimulation<State, Action, Summary>(
   const { reportAction } = session.demonstration;
   const challengeId = session.challenge?.id ?? null;
   const [initialState] = useState(() => createState(challengeId));
-  const [summary, setSummary] = useState(() => summarizeState(initialState));
+  // As a string, a summary compares by value and crosses threads cheaply.
+  const [summaryJson, setSummaryJson] = useState(() =>
+    JSON.stringify(summarizeState(initialState)),
+  );
+  const summary = useMemo(() => JSON.parse(summaryJson) as Summary, [summaryJson]);
   const state = useSharedValue(initialState);
   // Set together with the state, so that a challenge is never tested on its predecessor's state.
   const openChallengeId = useSharedValue<string | null>(null);
@@ -48,26 +52,29 @@ export function useLabSimulation<State, Action, Summary>(
   useFixedStepLoop(advanceState, true);
 
   useAnimatedReaction(
-    () => summarizeState(state.value),
+    () => JSON.stringify(summarizeState(state.value)),
     (current, previous) => {
-      if (JSON.stringify(current) !== JSON.stringify(previous)) {
-        scheduleOnRN(setSummary, current);
+      if (current !== previous) {
+        scheduleOnRN(setSummaryJson, current);
       }
     },
   );
 
   /** Callable from a gesture on the UI thread and from a button on the JavaScript thread. */
-  function dispatch(action: Action) {
-    'worklet';
-    state.modify(current => {
+  const dispatch = useCallback(
+    (action: Action) => {
       'worklet';
-      if (!hasActed.value) {
-        hasActed.set(true);
-        scheduleOnRN(reportAction);
-      }
-      return applyAction(current, action);
-    });
-  }
+      state.modify(current => {
+        'worklet';
+        if (!hasActed.value) {
+          hasActed.set(true);
+          scheduleOnRN(reportAction);
+        }
+        return applyAction(current, action);
+      });
+    },
+    [state, hasActed, reportAction, applyAction],
+  );
 
   return { state, summary, dispatch };
 }

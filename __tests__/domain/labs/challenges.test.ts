@@ -1,5 +1,5 @@
 import { LABS } from '../../../src/content/labs';
-import { recordChallenge } from '../../../src/domain/labs/labProgress';
+import { CHALLENGES_PER_LAB, recordChallenge } from '../../../src/domain/labProgress';
 import { LAB_SOLUTIONS, playActions, simulateStates } from '../../../test/labSolutions';
 
 const CHALLENGES = Object.entries(LAB_SOLUTIONS).flatMap(([topicId, { model, solutions }]) =>
@@ -14,7 +14,7 @@ const CHALLENGES = Object.entries(LAB_SOLUTIONS).flatMap(([topicId, { model, sol
 test('every topic has three challenges, each with a solution', () => {
   const challengeIds = LABS.map(lab => [lab.topicId, lab.challenges.map(({ id }) => id)]);
 
-  expect(LABS.map(lab => lab.challenges.length)).toEqual(Array(8).fill(3));
+  expect(LABS.map(lab => lab.challenges.length)).toEqual(Array(8).fill(CHALLENGES_PER_LAB));
   expect(challengeIds).toEqual(
     Object.entries(LAB_SOLUTIONS).map(([topicId, lab]) => [topicId, Object.keys(lab.solutions)]),
   );

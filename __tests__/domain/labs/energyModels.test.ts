@@ -208,4 +208,13 @@ describe('chain', () => {
 
     expect(state.phase).toBe('building');
   });
+
+  test('a converter that does not accept the source keeps its slot active', () => {
+    const state = playActions(CHAIN_MODEL, [
+      { type: 'setPart', slot: 'source', part: 'sun' },
+      { type: 'setPart', slot: 'converter', part: 'windmill' },
+    ]);
+
+    expect(state.activeSlot).toBe('converter');
+  });
 });

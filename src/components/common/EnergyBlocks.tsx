@@ -1,8 +1,6 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import {
   COLORS,
   ENERGY_COLORS,
@@ -72,24 +70,6 @@ export function EnergyBlocks({ kinds, counts, blockCount = 10, rowCount = 1 }: E
       </View>
     </View>
   );
-}
-
-interface LiveEnergyBlocksProps extends Omit<EnergyBlocksProps, 'counts'> {
-  counts: Pick<SharedValue<number[]>, 'value'>;
-}
-
-/** Follows a simulation, and renders only when a block changes its kind. */
-export function LiveEnergyBlocks({ counts, ...blockProps }: LiveEnergyBlocksProps) {
-  const [shownCounts, setShownCounts] = useState<readonly number[]>([]);
-  useAnimatedReaction(
-    () => counts.value,
-    (current, previous) => {
-      if (current.join() !== previous?.join()) {
-        scheduleOnRN(setShownCounts, current);
-      }
-    },
-  );
-  return <EnergyBlocks {...blockProps} counts={shownCounts} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import {
   CHAIN_BLOCK_COUNT,
   CHAIN_SLOTS,
   getChainAccount,
+  hasMismatch,
   type Chain,
   type ChainAccount,
   type ChainPart,
@@ -78,8 +79,8 @@ function applyAction(state: ChainState, action: ChainAction): ChainState {
       return { ...stopped, activeSlot: action.slot };
     case 'setPart': {
       const chain = { ...state.chain, [action.slot]: action.part };
-      const activeSlot = CHAIN_SLOTS.find(slot => chain[slot] === null) ?? action.slot;
-      return { ...stopped, chain, activeSlot };
+      const nextSlot = CHAIN_SLOTS.find(slot => chain[slot] === null) ?? action.slot;
+      return { ...stopped, chain, activeSlot: hasMismatch(chain) ? 'converter' : nextSlot };
     }
     case 'run': {
       const hiddenSites: LossSite[] = state.hidesLosses ? ['converter', 'device'] : [];

@@ -48,10 +48,17 @@ export interface ChainAccount {
   usefulBlockCount: number;
 }
 
-/** Returns null when a slot is empty or the converter does not accept the source. */
-export function getChainAccount({ source, converter, device }: Chain): ChainAccount | null {
+/** True when the chosen converter does not accept the chosen source. */
+export function hasMismatch({ source, converter }: Chain): boolean {
   'worklet';
-  if (!source || !converter || !device || CONVERTERS[converter].source !== source) {
+  return source !== null && converter !== null && CONVERTERS[converter].source !== source;
+}
+
+/** Returns null when a slot is empty or the converter does not accept the source. */
+export function getChainAccount(chain: Chain): ChainAccount | null {
+  'worklet';
+  const { source, converter, device } = chain;
+  if (!source || !converter || !device || hasMismatch(chain)) {
     return null;
   }
   const blockJ = CHAIN_INPUT_J / CHAIN_BLOCK_COUNT;

@@ -6,9 +6,9 @@ export const CRATE_WEIGHT_N = 20;
 export const CRATE_FRICTION_N = 10;
 export const BOULDER_PUSH_N = 20;
 export const CARRY_HEIGHT_M = 1;
-export const PATH_LENGTH_M = 1.5;
-const SPEED_M_PER_SEC = 1.2;
-const GOAL_DISTANCE_M = 1.25;
+export const PATH_LENGTH_M = 1;
+const SPEED_M_PER_SEC = 1;
+const GOAL_DISTANCE_M = 0.85;
 const STRAIN_GOAL_SEC = 1;
 const STRAIN_DURATION_SEC = 1.8;
 

@@ -5,7 +5,7 @@ import { stepTowards, type LabModel } from './labModel';
 export const JAR_WEIGHT_N = 40;
 export const DECK_HEIGHT_M = 1;
 export const MIN_RAMP_LENGTH_M = 1.5;
-export const MAX_RAMP_LENGTH_M = 3;
+export const MAX_RAMP_LENGTH_M = 2.5;
 export const RAMP_STEP_M = 0.25;
 export const MACHINES = ['hands', 'ramp', 'fixedPulley', 'movablePulley'] as const;
 const SPEED_M_PER_SEC = 1.2;

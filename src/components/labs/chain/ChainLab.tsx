@@ -11,26 +11,20 @@ import {
 } from '../../../domain/labs/chainParts';
 import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
-import { IconButton, PictureButton, StatusLine } from '../frame/LabControls';
+import { LabButton } from '../frame/LabButton';
+import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { Actor, Sprite } from '../stage/Sprite';
 import { StageLabel } from '../stage/StageLabel';
 import { ChainBlock } from './ChainBlock';
-import {
-  getChainLayout,
-  PART_IMAGES,
-  PILE_BASES,
-  SLOT_CENTERS,
-  SLOT_SIZE,
-  summarizeChain,
-} from './chainLayout';
+import { getChainLayout, PART_IMAGES, PILE_BASES, SLOT_SIZE, summarizeChain } from './chainLayout';
 import { ChainPiles } from './ChainPiles';
 import { ChainSlots } from './ChainSlots';
 import { formatChainReadings, formatChainStatus } from './chainTexts';
-import { TrayPart } from './TrayPart';
+import { ChainTray } from './ChainTray';
 
 const DEGUL_IMAGES = ['characters/degul-think', 'characters/degul-cheer'] as const;
-const DRAG_GESTURE = { from: { x: 68, y: 60 }, to: SLOT_CENTERS.source };
+const DRAG_GESTURE = { from: { x: 92, y: 68 }, to: { x: 76, y: 194 } };
 
 export function ChainLab({ session }: LabProps) {
   const { t } = useTranslation();
@@ -47,14 +41,13 @@ export function ChainLab({ session }: LabProps) {
     <LabFrame
       session={session}
       scene="labs/scenes/village"
-      hasDarkScene
-      gesture={account ? null : DRAG_GESTURE}
+      gesture={chain.source ? null : DRAG_GESTURE}
       getReadings={() => formatChainReadings(t, chain)}
       meter={<StatusLine text={formatChainStatus(t, summary)} />}
       controls={
         <>
           {SLOT_PARTS[activeSlot].map(part => (
-            <PictureButton
+            <LabButton
               key={part}
               image={PART_IMAGES[part]}
               label={t(`energyLabs.chain.parts.${part}`)}
@@ -62,9 +55,10 @@ export function ChainLab({ session }: LabProps) {
               onPress={() => dispatch({ type: 'setPart', slot: activeSlot, part })}
             />
           ))}
-          <IconButton
+          <LabButton
             icon="power"
             label={t('energyLabs.chain.run')}
+            caption={t('energyLabs.chain.captions.run')}
             isPrimary
             disabled={account === null}
             onPress={() => dispatch({ type: 'run' })}
@@ -80,7 +74,7 @@ export function ChainLab({ session }: LabProps) {
         activeSlot={isBuilding ? activeSlot : null}
         onSelect={slot => dispatch({ type: 'selectSlot', slot })}
       />
-      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={88} />
+      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={100} />
       {CHAIN_SLOTS.map(slot => {
         const part = chain[slot];
         return (
@@ -90,20 +84,14 @@ export function ChainLab({ session }: LabProps) {
               layout={layout}
               part={slot}
               image={PART_IMAGES[part]}
-              width={SLOT_SIZE - 16}
+              width={SLOT_SIZE - 14}
             />
           )
         );
       })}
       {sourceKind &&
         range(CHAIN_BLOCK_COUNT).map(blockIndex => (
-          <ChainBlock
-            key={blockIndex}
-            blockIndex={blockIndex}
-            state={state}
-            sourceKind={sourceKind}
-            usefulKind={account?.usefulKind ?? null}
-          />
+          <ChainBlock key={blockIndex} blockIndex={blockIndex} state={state} />
         ))}
       {sourceKind && isBuilding && (
         <StageLabel
@@ -118,10 +106,7 @@ export function ChainLab({ session }: LabProps) {
           onReveal={site => dispatch({ type: 'reveal', site })}
         />
       )}
-      {isBuilding &&
-        SLOT_PARTS[activeSlot].map((part, index) => (
-          <TrayPart key={part} slot={activeSlot} part={part} index={index} dispatch={dispatch} />
-        ))}
+      {isBuilding && <ChainTray slot={activeSlot} dispatch={dispatch} />}
     </LabFrame>
   );
 }

@@ -28,7 +28,7 @@ export function ChainPiles({ account, hiddenSites, onReveal }: ChainPilesProps) 
       />
       {LOSS_SITES.map(site =>
         hiddenSites.includes(site) ? (
-          <StageBox key={site} at={{ x: PILE_BASES[site].x, y: 84 }} width={104} isInteractive>
+          <StageBox key={site} at={{ x: PILE_BASES[site].x, y: 72 }} width={104} isInteractive>
             <SpringPressable
               accessibilityLabel={t(`energyLabs.chain.reveal.${site}`)}
               sound="star"
@@ -41,7 +41,7 @@ export function ChainPiles({ account, hiddenSites, onReveal }: ChainPilesProps) 
         ) : (
           <StageLabel
             key={site}
-            at={{ x: PILE_BASES[site].x, y: 121 }}
+            at={{ x: PILE_BASES[site].x, y: 113 }}
             text={`${t('common.energyKinds.thermal')} ${lossCounts[site]}`}
             color="accent"
           />

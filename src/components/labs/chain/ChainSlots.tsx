@@ -1,11 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CLAY_COLORS, COLORS, RADII, SHADOWS, SPACING } from '../../../config/theme';
+import { COLORS, RADII, SHADOWS } from '../../../config/theme';
 import { CHAIN_SLOTS, type Chain, type ChainSlot } from '../../../domain/labs/chainParts';
+import { Icon } from '../../common/Icon';
 import { SpringPressable } from '../../common/SpringPressable';
 import { Typography } from '../../common/Typography';
 import { StageBox } from '../stage/StageBox';
+import { useStageScale } from '../stage/stageGeometry';
 import { SLOT_CENTERS, SLOT_SIZE } from './chainLayout';
+
+const ARROW_CENTERS = [SLOT_CENTERS.source, SLOT_CENTERS.converter].map(({ x, y }) => ({
+  x: x + (SLOT_CENTERS.converter.x - SLOT_CENTERS.source.x) / 2,
+  y,
+}));
 
 interface ChainSlotsProps {
   chain: Chain;
@@ -14,13 +21,17 @@ interface ChainSlotsProps {
   onSelect: (slot: ChainSlot) => void;
 }
 
-/** The three slots and the cable between them. Pressing a slot opens its choices. */
+/** The three slots and the arrows between them. Pressing a slot opens its choices. */
 export function ChainSlots({ chain, activeSlot, onSelect }: ChainSlotsProps) {
   const { t } = useTranslation();
-  const cableLength = SLOT_CENTERS.device.x - SLOT_CENTERS.source.x;
+  const arrowSize = 28 * useStageScale();
   return (
     <>
-      <StageBox at={SLOT_CENTERS.converter} width={cableLength} height={10} style={styles.cable} />
+      {ARROW_CENTERS.map(center => (
+        <StageBox key={center.x} at={center} width={40} style={styles.arrow}>
+          <Icon name="caret-forward" size={arrowSize} color="note" />
+        </StageBox>
+      ))}
       {CHAIN_SLOTS.map(slot => (
         <StageBox key={slot} at={SLOT_CENTERS[slot]} width={SLOT_SIZE} isInteractive>
           <SpringPressable
@@ -30,7 +41,12 @@ export function ChainSlots({ chain, activeSlot, onSelect }: ChainSlotsProps) {
             style={[styles.slot, slot === activeSlot && styles.activeSlot]}
           >
             {chain[slot] === null && (
-              <Typography variant="tag" color="textMuted" isCentered maxFontSizeMultiplier={1}>
+              <Typography
+                variant="captionBold"
+                color="textMuted"
+                isCentered
+                maxFontSizeMultiplier={1}
+              >
                 {t(`energyLabs.chain.slots.${slot}`)}
               </Typography>
             )}
@@ -42,14 +58,13 @@ export function ChainSlots({ chain, activeSlot, onSelect }: ChainSlotsProps) {
 }
 
 const styles = StyleSheet.create({
-  cable: { backgroundColor: CLAY_COLORS.coral, boxShadow: SHADOWS.shine },
+  arrow: { alignItems: 'center', justifyContent: 'center' },
   slot: {
     width: '100%',
     height: '100%',
     justifyContent: 'center',
-    padding: SPACING.xs,
     borderRadius: RADII.tile,
-    borderWidth: 4,
+    borderWidth: 3,
     borderColor: COLORS.surface,
     backgroundColor: COLORS.noteSurface,
     boxShadow: SHADOWS.card,

@@ -1,29 +1,35 @@
+import type { EnergyKind } from '../../../config/theme';
 import {
   getBlockFate,
   getBlockProgress,
   type BlockDestination,
   type ChainState,
 } from '../../../domain/labs/chainModel';
-import { getChainAccount, type ChainPart, type ChainSlot } from '../../../domain/labs/chainParts';
+import {
+  getChainAccount,
+  SOURCES,
+  type ChainPart,
+  type ChainSlot,
+} from '../../../domain/labs/chainParts';
 import type { ImageName } from '../../../types/content';
+import { getBlockFrameIndex } from '../stage/Reel';
 import { interpolatePoint, type StagePoint } from '../stage/stageGeometry';
 
 export const SLOT_SIZE = 88;
 export const BLOCK_SIZE = 20;
 const PILE_COLUMN_COUNT = 5;
-const PILE_PITCH = BLOCK_SIZE;
 
 export const SLOT_CENTERS: Record<ChainSlot, StagePoint> = {
-  source: { x: 58, y: 182 },
-  converter: { x: 180, y: 182 },
-  device: { x: 302, y: 182 },
+  source: { x: 58, y: 174 },
+  converter: { x: 180, y: 174 },
+  device: { x: 302, y: 174 },
 };
 
 /** The centre of each pile's bottom row. */
 export const PILE_BASES: Record<BlockDestination | 'store', StagePoint> = {
   store: { x: 58, y: 302 },
-  converter: { x: 180, y: 96 },
-  device: { x: 302, y: 96 },
+  converter: { x: 180, y: 88 },
+  device: { x: 302, y: 88 },
   useful: { x: 302, y: 302 },
 };
 
@@ -39,40 +45,46 @@ export const PART_IMAGES: Record<ChainPart, ImageName> = {
   fan: 'tools/fan',
 };
 
-export type BlockStage = 'source' | 'electrical' | 'useful' | 'thermal';
+export function getTrayPoint(index: number): StagePoint {
+  return { x: 68 + index * 112, y: 48 };
+}
 
 function getPilePoint(base: StagePoint, pileIndex: number): StagePoint {
   'worklet';
   return {
-    x: base.x + ((pileIndex % PILE_COLUMN_COUNT) - (PILE_COLUMN_COUNT - 1) / 2) * PILE_PITCH,
-    y: base.y - Math.floor(pileIndex / PILE_COLUMN_COUNT) * PILE_PITCH,
+    x: base.x + ((pileIndex % PILE_COLUMN_COUNT) - (PILE_COLUMN_COUNT - 1) / 2) * BLOCK_SIZE,
+    y: base.y - Math.floor(pileIndex / PILE_COLUMN_COUNT) * BLOCK_SIZE,
   };
 }
 
-/** Returns where block `blockIndex` is on its route, and the form that it has there. */
+/** Returns where block `blockIndex` is on its route, and the kind that it has there. */
 export function getBlockLayout(state: ChainState, blockIndex: number) {
   'worklet';
   const start = getPilePoint(PILE_BASES.store, blockIndex);
   const account = getChainAccount(state.chain);
   if (account === null) {
-    return { block: { ...start, isHidden: false }, stage: 'source' as BlockStage };
+    const { source } = state.chain;
+    return { block: start, frameIndex: getBlockFrameIndex(source && SOURCES[source].kind) };
   }
   const { destination, pileIndex } = getBlockFate(account, blockIndex);
   const route = [start, SLOT_CENTERS.source, SLOT_CENTERS.converter];
-  const legStages: BlockStage[] = ['source', 'source'];
+  const legKinds: EnergyKind[] = [account.sourceKind, account.sourceKind];
   if (destination !== 'converter') {
     route.push(SLOT_CENTERS.device);
-    legStages.push('electrical');
+    legKinds.push('electrical');
   }
   route.push(getPilePoint(PILE_BASES[destination], pileIndex));
-  legStages.push(destination === 'useful' ? 'useful' : 'thermal');
+  legKinds.push(destination === 'useful' ? account.usefulKind : 'thermal');
 
-  const progress = Math.min(legStages.length, getBlockProgress(state, blockIndex));
-  const legIndex = Math.min(legStages.length - 1, Math.floor(progress));
+  const progress = Math.min(legKinds.length, getBlockProgress(state, blockIndex));
+  const legIndex = Math.min(legKinds.length - 1, Math.floor(progress));
   const leg = { from: route[legIndex]!, to: route[legIndex + 1]! };
-  const stage = legStages[legIndex]!;
-  const isHidden = stage === 'thermal' && state.hiddenSites.some(site => site === destination);
-  return { block: { ...interpolatePoint(leg, progress - legIndex), isHidden }, stage };
+  const kind = legKinds[legIndex]!;
+  const isHidden = kind === 'thermal' && state.hiddenSites.some(site => site === destination);
+  return {
+    block: { ...interpolatePoint(leg, progress - legIndex), isHidden },
+    frameIndex: getBlockFrameIndex(kind),
+  };
 }
 
 /** The first block has reached the device after this many legs. */

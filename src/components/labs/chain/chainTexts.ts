@@ -5,6 +5,7 @@ import {
   CHAIN_INPUT_J,
   getChainAccount,
   getLossBlockCounts,
+  hasMismatch,
   type Chain,
 } from '../../../domain/labs/chainParts';
 import { formatQuantity } from '../frame/formatReadings';
@@ -15,8 +16,7 @@ export function formatChainStatus(
 ): string {
   const account = getChainAccount(chain);
   if (account === null) {
-    const hasEmptySlot = Object.values(chain).includes(null);
-    return t(hasEmptySlot ? 'energyLabs.chain.incomplete' : 'energyLabs.chain.mismatch');
+    return t(hasMismatch(chain) ? 'energyLabs.chain.mismatch' : 'energyLabs.chain.incomplete');
   }
   if (phase !== 'finished') {
     return t(`energyLabs.chain.${phase}`);

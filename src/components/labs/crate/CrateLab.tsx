@@ -1,23 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
-import { COLORS, RADII, SHADOWS } from '../../../config/theme';
+import { COLORS } from '../../../config/theme';
 import { CRATE_MODEL, PATH_LENGTH_M } from '../../../domain/labs/crateModel';
 import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
-import { IconButton, PictureButton, StatusLine } from '../frame/LabControls';
+import { LabButton } from '../frame/LabButton';
+import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { formatQuantity } from '../frame/formatReadings';
 import { Anchor } from '../stage/Anchor';
 import { DragHandle } from '../stage/DragHandle';
 import { DottedDistance, ForceArrow } from '../stage/SegmentParts';
 import { Actor, Sprite, StageImage } from '../stage/Sprite';
-import { StageBox } from '../stage/StageBox';
-import { BASE_ANCHOR_Y, createSegment, type Segment } from '../stage/stageGeometry';
+import { StageBox, StagePanel } from '../stage/StageBox';
+import { BASE_ANCHOR_Y, createSegment } from '../stage/stageGeometry';
 import { StageLabel } from '../stage/StageLabel';
 import { WorkArea } from '../stage/WorkArea';
 import {
-  BOULDER_CENTER,
+  BOULDER_BASE,
   CRATE_START,
   FLAG_BASE,
   getCrateDragAction,
@@ -30,10 +31,15 @@ const DEGUL_IMAGES = [
   'characters/degul-push',
   'labs/degul-lift',
 ] as const;
-const GESTURES: Record<string, Segment> = {
-  'push-boulder': createSegment({ x: 70, y: 250 }, -40, 0),
-  'carry-crate': createSegment(CRATE_START, 0, -80),
-};
+/** The hand touches the lower right of an object, so that it does not cover it. */
+const CRATE_GRIP = { x: CRATE_START.x + 24, y: CRATE_START.y + 28 };
+const GESTURES = [
+  createSegment(CRATE_GRIP, 80, 0),
+  createSegment({ x: 70, y: 284 }, -36, 0),
+  createSegment(CRATE_GRIP, 0, -100),
+];
+const WORK_ORIGIN = { x: 36, y: 70 };
+const VERDICT_CENTER = { x: 180, y: 20 };
 
 export function CrateLab({ session }: LabProps) {
   const { t } = useTranslation();
@@ -41,6 +47,7 @@ export function CrateLab({ session }: LabProps) {
   const layout = useDerivedValue(() => getCrateLayout(state.value));
   const { activity, isRaised } = summary;
   const isWorking = activity === 'slide' || activity === 'lift';
+  const liftKey = isRaised ? 'putDown' : 'pickUp';
   useFeedbackOnIncrease(activity === 'strain', 'bump');
 
   function getReadings() {
@@ -57,64 +64,69 @@ export function CrateLab({ session }: LabProps) {
     <LabFrame
       session={session}
       scene="labs/scenes/meadow"
-      gesture={GESTURES[session.challenge?.id ?? ''] ?? createSegment(CRATE_START, 80, 0)}
+      gesture={GESTURES[session.challengeIndex] ?? null}
       getReadings={getReadings}
       meter={
         <StatusLine text={t(`workLabs.crate.${activity}`)} color={isWorking ? 'work' : 'text'} />
       }
       controls={
         <>
-          <PictureButton
+          <LabButton
             image="labs/boulder"
             label={t('workLabs.crate.pushBoulder')}
+            caption={t('workLabs.crate.captions.pushBoulder')}
             onPress={() => dispatch({ type: 'pushBoulder' })}
           />
-          <PictureButton
+          <LabButton
             image={isRaised ? 'props/crate' : 'labs/degul-lift'}
-            label={t(isRaised ? 'workLabs.crate.putDown' : 'workLabs.crate.pickUp')}
+            label={t(`workLabs.crate.${liftKey}`)}
+            caption={t(`workLabs.crate.captions.${liftKey}`)}
             onPress={() => dispatch({ type: 'toggleLift' })}
           />
-          <IconButton
+          <LabButton
             icon="arrow-back"
             label={t('labs.left')}
+            caption={t('labs.captions.left')}
             onPress={() => dispatch({ type: 'slideCrate', xM: 0 })}
           />
-          <IconButton
+          <LabButton
             icon="arrow-forward"
             label={t('labs.right')}
+            caption={t('labs.captions.right')}
             onPress={() => dispatch({ type: 'slideCrate', xM: PATH_LENGTH_M })}
           />
         </>
       }
     >
-      <StageBox at={{ x: 180, y: 68 }} width={272} height={46} style={styles.tray} />
+      <StagePanel at={{ x: 180, y: 42 }} width={308} height={72} />
       <WorkArea
         layout={layout}
         part="work"
-        at={{ x: 52, y: 84 }}
-        cellSize={32}
+        at={WORK_ORIGIN}
+        cellSize={36}
         columnCount={8}
         rowCount={1}
       />
       <StageLabel
-        at={{ x: 180, y: 32 }}
+        at={VERDICT_CENTER}
+        isOnPanel
         text={t(`workLabs.crate.verdicts.${activity}`)}
         color={isWorking ? 'work' : 'text'}
       />
+      <StageImage image="labs/flag" at={FLAG_BASE} width={150} anchorY={BASE_ANCHOR_Y} />
+      <StageImage image="labs/shadow" at={BOULDER_BASE} width={140} />
       <StageImage
-        image="labs/flag"
-        at={FLAG_BASE}
-        width={104}
-        anchorX={0.56}
+        image="labs/boulder"
+        at={BOULDER_BASE}
+        width={112}
+        height={160}
         anchorY={BASE_ANCHOR_Y}
       />
-      <StageImage image="labs/shadow" at={{ x: BOULDER_CENTER.x, y: 302 }} width={150} />
-      <StageImage image="labs/boulder" at={{ x: BOULDER_CENTER.x, y: 244 }} width={120} />
       <Anchor layout={layout} part="start">
-        <StageBox width={64} style={styles.outline} />
+        <StageBox width={80} style={styles.outline} />
       </Anchor>
-      <Sprite layout={layout} part="crate" image="props/crate" width={80} />
-      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={92} />
+      <Sprite layout={layout} part="crate" image="props/crate" width={100} />
+      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={120} />
       <DottedDistance layout={layout} part="distance" />
       <ForceArrow layout={layout} part="force" />
       <Anchor layout={layout} part="forceLabel">
@@ -123,7 +135,7 @@ export function CrateLab({ session }: LabProps) {
       <DragHandle
         layout={layout}
         part="boulder"
-        size={100}
+        size={130}
         onDrag={() => {
           'worklet';
           dispatch({ type: 'pushBoulder' });
@@ -132,7 +144,7 @@ export function CrateLab({ session }: LabProps) {
       <DragHandle
         layout={layout}
         part="crate"
-        size={90}
+        size={104}
         onDrag={point => {
           'worklet';
           dispatch(getCrateDragAction(point));
@@ -143,7 +155,6 @@ export function CrateLab({ session }: LabProps) {
 }
 
 const styles = StyleSheet.create({
-  tray: { borderRadius: RADII.small, backgroundColor: COLORS.pill, boxShadow: SHADOWS.pill },
   outline: {
     borderRadius: 8,
     borderWidth: 2,

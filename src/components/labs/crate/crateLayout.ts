@@ -1,13 +1,14 @@
 import { PATH_LENGTH_M, type CrateAction, type CrateState } from '../../../domain/labs/crateModel';
 import { createSegment, GROUND_Y, type Pose, type StagePoint } from '../stage/stageGeometry';
 
-const UNITS_PER_M = 80;
-const UNITS_PER_N = 3.6;
-const CRATE_HALF_SIDE = 32;
-const ARM_REACH = 72;
+const UNITS_PER_M = 104;
+const UNITS_PER_N = 3.8;
+const CRATE_HALF_SIDE = 40;
+const ARM_REACH = 90;
 const WORK_BLOCK_J = 2.5;
-export const CRATE_START = { x: 200, y: GROUND_Y - CRATE_HALF_SIDE };
-export const BOULDER_CENTER = { x: 40, y: 250 };
+export const CRATE_START = { x: 212, y: GROUND_Y - CRATE_HALF_SIDE };
+export const BOULDER_BASE = { x: 52, y: GROUND_Y };
+const BOULDER_CENTER = { x: BOULDER_BASE.x, y: 240 };
 export const FLAG_BASE = { x: CRATE_START.x + PATH_LENGTH_M * UNITS_PER_M, y: GROUND_Y - 8 };
 
 function getCrateCenter(xM: number, heightM: number): StagePoint {
@@ -24,7 +25,7 @@ export function getCrateDragAction({ x, y }: StagePoint): CrateAction {
 function getDegulPose(state: CrateState, crate: StagePoint): Pose {
   'worklet';
   if (state.activity === 'strain') {
-    const x = 132 + 2 * Math.sin(state.strainSec * 40);
+    const x = 150 + 2 * Math.sin(state.strainSec * 40);
     return { x, y: GROUND_Y, isMirrored: true, image: 'characters/degul-push' };
   }
   const groundImage =
@@ -41,7 +42,7 @@ function getDegulPose(state: CrateState, crate: StagePoint): Pose {
 function getForceOrigin(state: CrateState, crate: StagePoint): StagePoint {
   'worklet';
   if (state.activity === 'strain') {
-    return { x: 88, y: BOULDER_CENTER.y };
+    return { x: 96, y: BOULDER_CENTER.y };
   }
   return state.activity === 'slide'
     ? { x: crate.x - Math.sign(state.forceXN) * 16, y: crate.y }
@@ -57,19 +58,21 @@ export function getCrateLayout(state: CrateState) {
     state.forceXN * UNITS_PER_N,
     -state.forceYN * UNITS_PER_N,
   );
+  const forceLabel =
+    state.forceYN > 0
+      ? { x: force.to.x - 36, y: force.to.y + 16 }
+      : { x: (force.from.x + force.to.x) / 2, y: force.to.y - 30 };
   const isVertical = state.activity === 'lift' || state.activity === 'lower';
-  const distanceStart = isVertical ? { x: start.x + 40, y: start.y + 32 } : { x: start.x, y: 316 };
+  const distanceStart = isVertical
+    ? { x: start.x + CRATE_HALF_SIDE + 2, y: start.y }
+    : { x: start.x, y: 316 };
   return {
     crate,
     start: { ...start, isHidden: start.x === crate.x && start.y === crate.y },
     degul: getDegulPose(state, crate),
     boulder: BOULDER_CENTER,
     force,
-    forceLabel: {
-      x: (force.from.x + force.to.x) / 2,
-      y: force.to.y - (state.forceYN > 0 ? 16 : 50),
-      isHidden: state.activity === 'rest',
-    },
+    forceLabel: { ...forceLabel, isHidden: state.activity === 'rest' },
     distance: createSegment(distanceStart, crate.x - start.x, crate.y - start.y),
     work: { force: Math.max(0, state.workJ) / WORK_BLOCK_J, distance: 1 },
   };

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SHADOWS, SPACING } from '../../../config/theme';
@@ -7,14 +8,15 @@ import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import { Character } from '../../common/Character';
 import { ReadAloudButton } from '../../common/ReadAloudButton';
 import { Typography } from '../../common/Typography';
-import { ChallengeMarkers } from './ChallengeMarkers';
 
 interface ChallengeSpeechProps {
   session: LabSession;
 }
 
 /** 찌릿이 sets each challenge, and 부엉 박사 explains it afterwards. */
-export function ChallengeSpeech({ session }: ChallengeSpeechProps) {
+export const ChallengeSpeech = memo(function ChallengeSpeechView({
+  session,
+}: ChallengeSpeechProps) {
   const { t } = useTranslation();
   const { isCompact, isTablet } = useScreenGeometry();
   const { lab, challenge, isCelebrating } = session;
@@ -26,7 +28,7 @@ export function ChallengeSpeech({ session }: ChallengeSpeechProps) {
     <View style={styles.row}>
       <Character
         image={isCelebrating ? 'characters/owl-cheer' : 'characters/jjirit-point'}
-        size={isCompact ? 52 : 80}
+        size={isCompact ? 52 : 76}
       />
       <View
         style={[
@@ -38,24 +40,22 @@ export function ChallengeSpeech({ session }: ChallengeSpeechProps) {
         <Typography
           variant={isCompact ? 'tag' : roomyVariant}
           color={isCelebrating ? 'success' : 'text'}
+          maxFontSizeMultiplier={isCompact ? 1.1 : 1.2}
           style={styles.text}
         >
           {text}
         </Typography>
         <ReadAloudButton text={text} />
       </View>
-      <View style={[styles.markers, isCompact && styles.compactMarkers]}>
-        <ChallengeMarkers session={session} />
-      </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', paddingBottom: SPACING.lg + SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
   bubble: {
     flex: 1,
-    minHeight: 64,
+    minHeight: 76,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
@@ -72,6 +72,4 @@ const styles = StyleSheet.create({
   compactBubble: { minHeight: 58, paddingTop: 2, paddingBottom: SPACING.xs },
   successBubble: { backgroundColor: COLORS.successSurface },
   text: { flex: 1 },
-  markers: { position: 'absolute', left: 92, bottom: 0 },
-  compactMarkers: { left: 64, bottom: -2 },
 });

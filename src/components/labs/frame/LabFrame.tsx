@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../../config/theme';
@@ -12,11 +12,12 @@ import { TopBar } from '../../common/TopBar';
 import { Confetti } from '../../feedback/Confetti';
 import type { Segment } from '../stage/stageGeometry';
 import { ChallengeSpeech } from './ChallengeSpeech';
+import { LabToolbar } from './LabToolbar';
 import { NextButton } from './NextButton';
 import { Readings } from './Readings';
 import { Stage } from './Stage';
 
-const SIDE_PANEL_WIDTH = 380;
+const SIDE_PANEL_WIDTH = 400;
 
 export interface LabProps {
   session: LabSession;
@@ -24,7 +25,6 @@ export interface LabProps {
 
 interface LabFrameProps extends LabProps {
   scene: ImageName;
-  hasDarkScene?: boolean;
   /** The stroke of the demonstration hand for the current challenge, or null for none. */
   gesture: Segment | null;
   /** The live result, above the controls. */
@@ -36,24 +36,42 @@ interface LabFrameProps extends LabProps {
   children: ReactNode;
 }
 
+const LabTopBar = memo(function LabTopBarView({ session }: LabProps) {
+  const { t } = useTranslation();
+  return (
+    <TopBar title={session.lab.title}>
+      <RoundButton
+        icon="refresh"
+        accessibilityLabel={t('labs.reset')}
+        disabled={session.isCelebrating}
+        onPress={session.resetStage}
+      />
+    </TopBar>
+  );
+});
+
 /** The speech and the controls keep their height, so the stage never moves under a finger. */
 export function LabFrame(props: LabFrameProps) {
   const { session, scene } = props;
-  const { lab, isCelebrating } = session;
-  const { t } = useTranslation();
+  const { isCelebrating } = session;
   const { width, height, insets, isCompact } = useScreenGeometry();
   const [areReadingsShown, setAreReadingsShown] = useState(false);
   const isLandscape = width > height;
   const margin = { paddingHorizontal: isCompact ? SPACING.sm : SPACING.md };
 
   const speech = (
-    <View style={[styles.column, margin, isCompact ? styles.compactSpeech : styles.speech]}>
+    <View style={[styles.column, margin, styles.speech, isCompact && styles.compactSpeech]}>
       <View style={styles.speechContent}>
         {areReadingsShown && !isCelebrating ? (
           <Readings getText={props.getReadings} />
         ) : (
           <ChallengeSpeech session={session} />
         )}
+        <LabToolbar
+          session={session}
+          areReadingsShown={areReadingsShown}
+          onReadingsShownChange={setAreReadingsShown}
+        />
       </View>
     </View>
   );
@@ -71,27 +89,9 @@ export function LabFrame(props: LabFrameProps) {
   return (
     <Screen
       background={scene}
-      hasDarkScene={props.hasDarkScene}
       layout="bleed"
       overlay={isCelebrating && <Confetti />}
-      topBar={
-        <TopBar title={lab.title}>
-          <RoundButton
-            icon="refresh"
-            accessibilityLabel={t('labs.reset')}
-            disabled={isCelebrating}
-            onPress={session.resetStage}
-          />
-          <RoundButton
-            image="characters/owl-explain"
-            variant={areReadingsShown ? 'secondary' : 'plain'}
-            accessibilityLabel={t('common.learnMore')}
-            aria-expanded={areReadingsShown}
-            disabled={isCelebrating}
-            onPress={() => setAreReadingsShown(!areReadingsShown)}
-          />
-        </TopBar>
-      }
+      topBar={<LabTopBar session={session} />}
     >
       <View
         style={[
@@ -118,18 +118,17 @@ const styles = StyleSheet.create({
   landscapeBody: { flexDirection: 'row' },
   sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'space-between', paddingTop: SPACING.lg },
   column: { width: '100%', maxWidth: SIZES.contentMaxWidth, alignSelf: 'center' },
-  speech: { height: 104, zIndex: 1 },
-  compactSpeech: { height: 76, zIndex: 1 },
+  speech: { height: 120, zIndex: 1, pointerEvents: 'box-none' },
+  compactSpeech: { height: 94 },
   // Longer text extends over the sky and does not resize the stage.
-  speechContent: { flexShrink: 0 },
+  speechContent: { flexShrink: 0, pointerEvents: 'box-none' },
   card: { gap: SPACING.sm, padding: SPACING.md },
-  compactCard: { gap: SPACING.xs, padding: SPACING.sm },
+  compactCard: { gap: 2, padding: SPACING.xs + 2 },
   controls: {
-    height: 64,
+    height: 72,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.sm,
+    gap: SPACING.xs + 2,
   },
-  compactControls: { height: 52, gap: SPACING.xs + 2 },
+  compactControls: { height: 58, gap: SPACING.xs },
 });

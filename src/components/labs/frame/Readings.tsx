@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SHADOWS, SPACING } from '../../../config/theme';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
+import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import { Typography } from '../../common/Typography';
 
 /** Numbers that change faster than this cannot be read. */
@@ -14,7 +14,7 @@ interface ReadingsProps {
 
 /** The "더 알아보기" layer: the lab's live numbers and units. */
 export function Readings({ getText }: ReadingsProps) {
-  const { t } = useTranslation();
+  const { isCompact } = useScreenGeometry();
   const isScreenActive = useIsScreenActive();
   const [text, setText] = useState('');
   const refreshText = useEffectEvent(() => setText(getText()));
@@ -28,11 +28,13 @@ export function Readings({ getText }: ReadingsProps) {
   }, [isScreenActive]);
 
   return (
-    <View style={styles.note}>
-      <Typography role="heading" variant="tag" color="note">
-        {t('common.learnMore')}
-      </Typography>
-      <Typography variant="captionBold" style={styles.numbers}>
+    <View style={[styles.note, isCompact && styles.compactNote]}>
+      <Typography
+        variant={isCompact ? 'captionBold' : 'noteBold'}
+        color="note"
+        maxFontSizeMultiplier={1.1}
+        style={styles.numbers}
+      >
         {text}
       </Typography>
     </View>
@@ -41,6 +43,8 @@ export function Readings({ getText }: ReadingsProps) {
 
 const styles = StyleSheet.create({
   note: {
+    minHeight: 76,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs + 2,
     borderRadius: RADII.tile,
@@ -49,5 +53,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.noteSurface,
     boxShadow: SHADOWS.pill,
   },
+  compactNote: { minHeight: 58 },
   numbers: { fontVariant: ['tabular-nums'] },
 });

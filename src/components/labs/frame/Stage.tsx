@@ -14,7 +14,7 @@ import {
 
 interface StageProps {
   scene: ImageName;
-  /** The stroke of the demonstration hand, or null to hide it. */
+  /** The stroke of the demonstration hand's fingertip, or null to hide it. */
   gesture: Segment | null;
   children: ReactNode;
 }

@@ -12,8 +12,8 @@ import {
 } from '../../../domain/labs/hoistModel';
 import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
-import { ClayImage } from '../../common/ClayImage';
-import { IconButton, StatusLine } from '../frame/LabControls';
+import { LabButton } from '../frame/LabButton';
+import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { formatQuantity } from '../frame/formatReadings';
 import { Anchor } from '../stage/Anchor';
@@ -41,8 +41,11 @@ const APPLE_OFFSETS = [
   { x: 18, y: -13 },
   { x: -12, y: -32 },
 ];
-const BASKET_GESTURE = createSegment({ x: BASKET_X, y: 280 }, 0, -2 * CELL_SIZE);
-const CORNER_GESTURE = createSegment({ x: GRID_ORIGIN.x + CELL_SIZE, y: GROUND_Y }, 60, -60);
+const BASKET_GESTURE = createSegment({ x: BASKET_X + 10, y: 296 }, 0, -3 * CELL_SIZE);
+const CORNER_GESTURE = createSegment({ x: GRID_ORIGIN.x + CELL_SIZE, y: 310 }, 50, -90);
+const BLOCKS_LABEL_CENTER = { x: 266, y: 106 };
+const DISTANCE_LABEL_CENTER = { x: 168, y: 106 };
+const FORCE_LABEL_CENTER = { x: 138, y: 320 };
 
 export function HoistLab({ session }: LabProps) {
   const { t } = useTranslation();
@@ -76,29 +79,30 @@ export function HoistLab({ session }: LabProps) {
       meter={<StatusLine text={t('workLabs.hoist.status', { appleCount, level })} />}
       controls={
         <>
-          <IconButton
+          <LabButton
             icon="arrow-down"
             label={t('labs.lower')}
             disabled={targetLevel === 0}
             onPress={() => dispatch({ type: 'setHeight', heightM: targetLevel - 1 })}
           />
-          <IconButton
+          <LabButton
             icon="arrow-up"
             label={t('labs.raise')}
             isPrimary
             disabled={targetLevel === MAX_HOIST_HEIGHT_M}
             onPress={() => dispatch({ type: 'setHeight', heightM: targetLevel + 1 })}
           />
-          <IconButton
+          <LabButton
             icon="remove"
             label={t('workLabs.hoist.removeApple')}
+            caption={t('workLabs.hoist.captions.removeApple')}
             disabled={appleCount === 1}
             onPress={() => dispatch({ type: 'setAppleCount', appleCount: appleCount - 1 })}
           />
-          <ClayImage name="labs/apple" size={40} />
-          <IconButton
-            icon="add"
+          <LabButton
+            image="labs/apple"
             label={t('workLabs.hoist.addApple')}
+            caption={t('workLabs.hoist.captions.addApple')}
             disabled={appleCount === MAX_APPLE_COUNT}
             onPress={() => dispatch({ type: 'setAppleCount', appleCount: appleCount + 1 })}
           />
@@ -124,7 +128,7 @@ export function HoistLab({ session }: LabProps) {
         />
       )}
       <StageLabel
-        at={{ x: 254, y: 80 }}
+        at={BLOCKS_LABEL_CENTER}
         color="work"
         text={t(isSeekingSecondShape ? 'workLabs.hoist.oneMore' : 'workLabs.hoist.blocks', {
           blockCount,
@@ -133,17 +137,18 @@ export function HoistLab({ session }: LabProps) {
       <Rope layout={layout} part="pullRope" />
       <Rope layout={layout} part="loadRope" />
       <Sprite layout={layout} part="sheave" image="labs/sheave" width={2 * SHEAVE_RADIUS + 8} />
-      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={88} />
+      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={96} />
       <ForceArrow layout={layout} part="force" />
       <Anchor layout={layout} part="basket">
         {APPLE_OFFSETS.slice(0, appleCount).map((offset, index) => (
-          <StageImage key={index} image="labs/apple" at={offset} width={28} />
+          <StageImage key={index} image="labs/apple" at={offset} width={32} />
         ))}
         <StageImage image="labs/basket" width={66} anchorY={0.67} />
       </Anchor>
       <DottedDistance layout={layout} part="distance" />
       <ForceArrow layout={layout} part="forceSide" />
-      <StageLabel at={{ x: 134, y: 318 }} text={t('labs.force')} color="force" />
+      <StageLabel at={DISTANCE_LABEL_CENTER} text={t('labs.distance')} color="distance" />
+      <StageLabel at={FORCE_LABEL_CENTER} text={t('labs.force')} color="force" />
       <DragHandle
         layout={layout}
         part="basket"

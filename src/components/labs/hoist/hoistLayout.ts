@@ -2,14 +2,14 @@ import { getHoistWorkJ, type HoistState } from '../../../domain/labs/hoistModel'
 import { createSegment, GROUND_Y, type Pose } from '../stage/stageGeometry';
 
 /** One cell is 1 N across and 1 m high. */
-export const CELL_SIZE = 48;
-export const GRID_ORIGIN = { x: 158, y: GROUND_Y };
-export const SHEAVE_CENTER = { x: 90, y: 34 };
+export const CELL_SIZE = 44;
+export const GRID_ORIGIN = { x: 168, y: GROUND_Y };
+const SHEAVE_CENTER = { x: 102, y: 34 };
 export const SHEAVE_RADIUS = 16;
 export const BASKET_X = SHEAVE_CENTER.x + SHEAVE_RADIUS;
 /** The height of the basket's centre above its base. */
 export const BASKET_HALF_HEIGHT = 20;
-const UNITS_PER_N = 16;
+const UNITS_PER_N = 14;
 /** Keeps the corner knob on the stage at the full load. */
 const KNOB_INSET = 6;
 
@@ -19,7 +19,7 @@ export function getHoistLayout(state: HoistState) {
   const rise = heightM * CELL_SIZE;
   const basket = { x: BASKET_X, y: GROUND_Y - BASKET_HALF_HEIGHT - rise };
   const degul: Pose = {
-    x: 36,
+    x: 48,
     y: GROUND_Y,
     rotationRad: 0.06 * Math.sin(heightM * 2 * Math.PI),
     image: heightM > 0 ? 'characters/degul-push' : 'characters/degul-hello',
@@ -31,7 +31,7 @@ export function getHoistLayout(state: HoistState) {
     loadRope: { from: { x: BASKET_X, y: SHEAVE_CENTER.y }, to: basket },
     pullRope: createSegment({ x: SHEAVE_CENTER.x - SHEAVE_RADIUS, y: SHEAVE_CENTER.y }, 0, 236),
     force: createSegment({ x: BASKET_X, y: basket.y - 30 }, 0, -appleCount * UNITS_PER_N),
-    forceSide: createSegment({ x: GRID_ORIGIN.x, y: 316 }, appleCount * CELL_SIZE, 0),
+    forceSide: createSegment({ x: GRID_ORIGIN.x, y: 320 }, appleCount * CELL_SIZE, 0),
     distance: createSegment({ x: GRID_ORIGIN.x - 12, y: GROUND_Y }, 0, -rise),
     corner: {
       x: GRID_ORIGIN.x + appleCount * CELL_SIZE - KNOB_INSET,

@@ -6,6 +6,7 @@ import {
   EFFORT_MASS_KG,
   getArmsM,
   LEVER_MODEL,
+  LEVER_STEP_M,
   LOAD_MASSES_KG,
   PLANK_LENGTH_M,
   type LeverLoad,
@@ -15,7 +16,8 @@ import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
 import type { ImageName } from '../../../types/content';
 import { Button } from '../../common/Button';
-import { IconButton, PictureButton, StatusLine } from '../frame/LabControls';
+import { LabButton } from '../frame/LabButton';
+import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { formatQuantity } from '../frame/formatReadings';
 import { Anchor } from '../stage/Anchor';
@@ -30,15 +32,17 @@ import { getLeverLayout, PLANK_LEFT_X, summarizeLever, UNITS_PER_M } from './lev
 const PARTS: LeverPart[] = ['effort', 'fulcrum', 'load'];
 const DEGUL_IMAGES = ['characters/degul-oops', 'characters/degul-cheer'] as const;
 const LOADS: Record<LeverLoad, { image: ImageName; width: number; next: LeverLoad }> = {
-  owl: { image: 'characters/owl-cheer', width: 90, next: 'boulder' },
-  boulder: { image: 'labs/boulder', width: 88, next: 'jjirit' },
-  jjirit: { image: 'characters/jjirit-hello', width: 62, next: 'owl' },
+  owl: { image: 'characters/owl-cheer', width: 100, next: 'boulder' },
+  boulder: { image: 'labs/boulder', width: 92, next: 'jjirit' },
+  jjirit: { image: 'characters/jjirit-hello', width: 68, next: 'owl' },
 };
 const GESTURES = [
-  createSegment({ x: 310, y: 215 }, -50, -10),
-  createSegment({ x: 180, y: 280 }, 50, 0),
-  createSegment({ x: 50, y: 215 }, 40, -10),
-] as const;
+  createSegment({ x: 330, y: 250 }, -60, -16),
+  createSegment({ x: 192, y: 290 }, 70, 0),
+  createSegment({ x: 84, y: 238 }, 56, 0),
+];
+/** One dot for each step along the plank, so that the arms can be compared by counting. */
+const DOT_SPACING = LEVER_STEP_M * UNITS_PER_M;
 
 export function LeverLab({ session }: LabProps) {
   const { t } = useTranslation();
@@ -74,7 +78,7 @@ export function LeverLab({ session }: LabProps) {
     <LabFrame
       session={session}
       scene="labs/scenes/playground"
-      gesture={GESTURES[session.challengeIndex] ?? GESTURES[0]}
+      gesture={GESTURES[session.challengeIndex] ?? null}
       getReadings={getReadings}
       meter={
         <StatusLine
@@ -84,23 +88,26 @@ export function LeverLab({ session }: LabProps) {
       }
       controls={
         <>
-          <IconButton
+          <LabButton
             icon="arrow-back"
             label={t('labs.left')}
+            caption={t('labs.captions.left')}
             onPress={() => dispatch({ type: 'shift', part: selectedPart, direction: -1 })}
           />
           {PARTS.map(part => (
-            <PictureButton
+            <LabButton
               key={part}
               image={partImages[part]}
               label={t(`workLabs.lever.select.${part}`)}
+              caption={t(`workLabs.lever.captions.${part}`)}
               isSelected={part === selectedPart}
               onPress={() => setSelectedPart(part)}
             />
           ))}
-          <IconButton
+          <LabButton
             icon="arrow-forward"
             label={t('labs.right')}
+            caption={t('labs.captions.right')}
             onPress={() => dispatch({ type: 'shift', part: selectedPart, direction: 1 })}
           />
         </>
@@ -118,8 +125,8 @@ export function LeverLab({ session }: LabProps) {
         width={PLANK_LENGTH_M * UNITS_PER_M + 8}
         height={22}
       />
-      <DottedDistance layout={layout} part="effortArm" />
-      <DottedDistance layout={layout} part="loadArm" />
+      <DottedDistance layout={layout} part="effortArm" dotSpacing={DOT_SPACING} />
+      <DottedDistance layout={layout} part="loadArm" dotSpacing={DOT_SPACING} />
       <Sprite
         layout={layout}
         part="loadBase"
@@ -127,7 +134,7 @@ export function LeverLab({ session }: LabProps) {
         width={load.width}
         anchorY={BASE_ANCHOR_Y}
       />
-      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={80} />
+      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={92} />
       {(['effort', 'load'] as const).map(part => (
         <Anchor key={part} layout={layout} part={`${part}Label`}>
           <StageLabel text={t(`workLabs.lever.${part}`)} />
@@ -140,7 +147,7 @@ export function LeverLab({ session }: LabProps) {
           key={part}
           layout={layout}
           part={part}
-          size={72}
+          size={part === 'fulcrum' ? 72 : 92}
           knob={part === 'fulcrum' ? 'horizontal' : undefined}
           onDrag={({ x }) => {
             'worklet';
@@ -153,7 +160,7 @@ export function LeverLab({ session }: LabProps) {
         />
       ))}
       {session.challenge === null && (
-        <StageBox at={{ x: 130, y: 50 }} width={240} height={70} isInteractive>
+        <StageBox at={{ x: 130, y: 34 }} width={240} height={70} isInteractive>
           <Button
             label={t('workLabs.lever.swap')}
             icon="swap-horizontal"

@@ -8,14 +8,14 @@ import {
 } from '../../../domain/labs/leverModel';
 import { createSegment, GROUND_Y, type Pose, type StagePoint } from '../stage/stageGeometry';
 
-export const UNITS_PER_M = 84;
-export const PLANK_LEFT_X = 12;
-export const PLANK_THICKNESS = 16;
+export const UNITS_PER_M = 80;
+export const PLANK_LEFT_X = 20;
+const PLANK_THICKNESS = 16;
 const PIVOT_Y = GROUND_Y - PIVOT_HEIGHT_M * UNITS_PER_M;
 const UNITS_PER_KG = 3.4;
 const LABEL_DROP = 30;
 /** The height above the plank at which a weight arrow ends. */
-const ARROW_CLEARANCE = 86;
+const ARROW_CLEARANCE = 96;
 
 /** Returns the point at `positionM` along the tilted plank, `offset` stage units above its base. */
 function getPlankPoint(state: LeverState, positionM: number, offset: number): Pose {
@@ -57,7 +57,7 @@ export function getLeverLayout(state: LeverState) {
     load: getPlankPoint(state, load, 50),
     effortLabel: { x: effortBase.x, y: effortBase.y + LABEL_DROP },
     loadLabel: { x: loadBase.x, y: loadBase.y + LABEL_DROP },
-    fulcrum: { x: pivotX, y: GROUND_Y - 20 },
+    fulcrum: { x: pivotX, y: GROUND_Y - 18 },
     effortArrow: getWeightArrow(effortBase, EFFORT_MASS_KG),
     loadArrow: getWeightArrow(loadBase, LOAD_MASSES_KG[state.load]),
     effortArm: { from: plankCenter, to: getPlankPoint(state, effort, PLANK_THICKNESS / 2) },

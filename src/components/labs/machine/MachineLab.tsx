@@ -1,38 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
-import { COLORS, RADII, SHADOWS } from '../../../config/theme';
-import {
-  JAR_WEIGHT_N,
-  MACHINE_MODEL,
-  MACHINES,
-  MAX_RAMP_LENGTH_M,
-  type Machine,
-} from '../../../domain/labs/machineModel';
+import { MACHINE_MODEL, MACHINES, type Machine } from '../../../domain/labs/machineModel';
 import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
 import type { ImageName } from '../../../types/content';
-import { IconButton, PictureButton, StatusLine } from '../frame/LabControls';
+import { LabButton } from '../frame/LabButton';
+import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { formatQuantity } from '../frame/formatReadings';
 import { DragHandle } from '../stage/DragHandle';
 import { DottedDistance, ForceArrow, Rope } from '../stage/SegmentParts';
 import { Actor, Sprite } from '../stage/Sprite';
-import { StageBox } from '../stage/StageBox';
 import { createSegment, projectOnSegment } from '../stage/stageGeometry';
-import { StageLabel } from '../stage/StageLabel';
-import { WorkArea } from '../stage/WorkArea';
 import {
-  CELL_SIZE,
-  FORCE_CELL_N,
   getEffortPath,
   getMachineLayout,
   getRampLengthM,
-  GRAPH_ORIGIN,
   SHEAVE_RADIUS,
   summarizeMachine,
 } from './machineLayout';
 import { LENGTHEN_BUTTON_CENTER, Ramp } from './Ramp';
+import { WorkGraph } from './WorkGraph';
 
 const DEGUL_IMAGES = ['characters/degul-push', 'characters/degul-oops', 'labs/degul-lift'] as const;
 const MACHINE_IMAGES: Record<Machine, ImageName> = {
@@ -42,10 +30,10 @@ const MACHINE_IMAGES: Record<Machine, ImageName> = {
   movablePulley: 'labs/movable-pulley',
 };
 const GESTURES = [
-  createSegment({ x: 264, y: 276 }, 0, -80),
-  createSegment(LENGTHEN_BUTTON_CENTER, 0, 0),
-  createSegment({ x: 232, y: 100 }, 0, 80),
-] as const;
+  createSegment({ x: 258, y: 292 }, 0, -80),
+  createSegment({ x: LENGTHEN_BUTTON_CENTER.x + 12, y: LENGTHEN_BUTTON_CENTER.y + 14 }, 0, 0),
+  createSegment({ x: 220, y: 112 }, 0, 80),
+];
 const SHEAVE_WIDTH = 2 * SHEAVE_RADIUS + 8;
 
 export function MachineLab({ session }: LabProps) {
@@ -71,21 +59,22 @@ export function MachineLab({ session }: LabProps) {
     <LabFrame
       session={session}
       scene="labs/scenes/forest"
-      gesture={GESTURES[session.challengeIndex] ?? GESTURES[0]}
+      gesture={GESTURES[session.challengeIndex] ?? null}
       getReadings={getReadings}
       meter={<StatusLine text={status} color={isTooHeavy ? 'force' : 'text'} />}
       controls={
         <>
           {MACHINES.map(option => (
-            <PictureButton
+            <LabButton
               key={option}
               image={MACHINE_IMAGES[option]}
               label={t(`workLabs.machine.names.${option}`)}
+              caption={t(`workLabs.machine.captions.${option}`)}
               isSelected={option === machine}
               onPress={() => dispatch({ type: 'setMachine', machine: option })}
             />
           ))}
-          <IconButton
+          <LabButton
             icon={isLifted ? 'arrow-down' : 'arrow-up'}
             label={t(isLifted ? 'labs.lower' : 'labs.raise')}
             isPrimary
@@ -94,38 +83,7 @@ export function MachineLab({ session }: LabProps) {
         </>
       }
     >
-      <StageBox at={{ x: 81, y: 80 }} width={142} height={120} style={styles.graph} />
-      <WorkArea
-        layout={layout}
-        part="work"
-        at={GRAPH_ORIGIN}
-        cellSize={CELL_SIZE}
-        columnCount={JAR_WEIGHT_N / FORCE_CELL_N}
-        rowCount={MAX_RAMP_LENGTH_M}
-      />
-      <StageBox
-        at={GRAPH_ORIGIN}
-        width={(effortN / FORCE_CELL_N) * CELL_SIZE}
-        height={summary.fullDistanceM * CELL_SIZE}
-        anchorX={0}
-        anchorY={1}
-        style={styles.fullWork}
-      />
-      {summary.maxForceN < JAR_WEIGHT_N && (
-        <StageBox
-          at={{ x: GRAPH_ORIGIN.x + (summary.maxForceN / FORCE_CELL_N) * CELL_SIZE, y: 80 }}
-          width={3}
-          height={112}
-          style={styles.forceLimit}
-        />
-      )}
-      <ForceArrow layout={layout} part="graphForce" />
-      <DottedDistance layout={layout} part="graphDistance" />
-      <StageLabel
-        at={{ x: 81, y: 152 }}
-        text={t('workLabs.hoist.blocks', { blockCount: summary.blockCount })}
-        color="work"
-      />
+      <WorkGraph layout={layout} summary={summary} />
       {machine === 'ramp' && (
         <Ramp
           lengthM={summary.rampLengthM}
@@ -146,8 +104,8 @@ export function MachineLab({ session }: LabProps) {
         </>
       )}
       <DottedDistance layout={layout} part="distance" />
-      <Sprite layout={layout} part="jar" image="labs/honey" width={54} />
-      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={84} />
+      <Sprite layout={layout} part="jar" image="labs/honey" width={58} />
+      <Actor layout={layout} part="degul" images={DEGUL_IMAGES} width={92} />
       <ForceArrow layout={layout} part="force" />
       <DragHandle
         layout={layout}
@@ -173,14 +131,3 @@ export function MachineLab({ session }: LabProps) {
     </LabFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  graph: { borderRadius: RADII.small, backgroundColor: COLORS.pill, boxShadow: SHADOWS.pill },
-  fullWork: {
-    borderRadius: 6,
-    borderWidth: 2,
-    borderStyle: 'dashed',
-    borderColor: COLORS.work,
-  },
-  forceLimit: { borderRadius: RADII.pill, backgroundColor: COLORS.force },
-});

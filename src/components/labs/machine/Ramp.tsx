@@ -6,13 +6,13 @@ import {
   MIN_RAMP_LENGTH_M,
   RAMP_STEP_M,
 } from '../../../domain/labs/machineModel';
-import { IconButton } from '../frame/LabControls';
+import { RoundButton } from '../../common/RoundButton';
 import { StageBox } from '../stage/StageBox';
 import { GROUND_Y, STAGE_HEIGHT, STAGE_WIDTH } from '../stage/stageGeometry';
 import { StageLabel } from '../stage/StageLabel';
 import { DECK_EDGE, getRampFoot } from './machineLayout';
 
-export const LENGTHEN_BUTTON_CENTER = { x: 256, y: 90 };
+export const LENGTHEN_BUTTON_CENTER = { x: 280, y: 96 };
 
 interface RampProps {
   lengthM: number;
@@ -39,23 +39,23 @@ export function Ramp({ lengthM, onChangeLength }: RampProps) {
           <Line {...slope} stroke={CLAY_COLORS.yellow} strokeWidth={6} strokeLinecap="round" />
         </Svg>
       </StageBox>
-      <StageBox at={{ x: 190, y: 90 }} width={64} isInteractive>
-        <IconButton
+      <StageBox at={{ x: 216, y: 96 }} width={64} isInteractive>
+        <RoundButton
           icon="remove"
-          label={t('workLabs.machine.shorten')}
+          accessibilityLabel={t('workLabs.machine.shorten')}
           disabled={lengthM === MIN_RAMP_LENGTH_M}
           onPress={() => onChangeLength(lengthM - RAMP_STEP_M)}
         />
       </StageBox>
       <StageBox at={LENGTHEN_BUTTON_CENTER} width={64} isInteractive>
-        <IconButton
+        <RoundButton
           icon="add"
-          label={t('workLabs.machine.lengthen')}
+          accessibilityLabel={t('workLabs.machine.lengthen')}
           disabled={lengthM === MAX_RAMP_LENGTH_M}
           onPress={() => onChangeLength(lengthM + RAMP_STEP_M)}
         />
       </StageBox>
-      <StageLabel at={{ x: 223, y: 44 }} text={t('workLabs.machine.rampLength')} color="distance" />
+      <StageLabel at={{ x: 248, y: 50 }} text={t('workLabs.machine.rampLength')} color="distance" />
     </>
   );
 }

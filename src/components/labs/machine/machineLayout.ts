@@ -8,6 +8,7 @@ import {
 } from '../../../domain/labs/machineModel';
 import {
   createSegment,
+  getSegmentAngleRad,
   GROUND_Y,
   interpolatePoint,
   type Pose,
@@ -15,18 +16,24 @@ import {
   type StagePoint,
 } from '../stage/stageGeometry';
 
-export const UNITS_PER_M = 80;
-export const DECK_EDGE = { x: 296, y: GROUND_Y - DECK_HEIGHT_M * UNITS_PER_M };
+const UNITS_PER_M = 80;
+export const DECK_EDGE = { x: 274, y: GROUND_Y - DECK_HEIGHT_M * UNITS_PER_M };
 export const FORCE_CELL_N = 10;
-export const CELL_SIZE = 28;
-export const GRAPH_ORIGIN = { x: 30, y: 112 };
+export const CELL_SIZE = 34;
+export const GRAPH_ORIGIN = { x: 32, y: 138 };
 export const SHEAVE_RADIUS = 16;
 const UNITS_PER_N = 2.1;
-const JAR_X = 264;
+const JAR_X = 242;
 const JAR_HALF_HEIGHT = 24;
 const BRANCH_Y = 48;
 const SHEAVE_Y = 66;
 const GRIP_START_Y = 100;
+
+/** Returns the width of `forceN` on the graph. */
+export function getForceWidth(forceN: number): number {
+  'worklet';
+  return (forceN / FORCE_CELL_N) * CELL_SIZE;
+}
 
 export function getRampFoot(rampLengthM: number): StagePoint {
   'worklet';
@@ -71,17 +78,17 @@ function getDegulPose(state: MachineState, effort: StagePoint): Pose {
   const rotationRad = 0.05 * Math.sin(state.distanceM * 18 + state.strainSec * 40);
   const image = state.strainSec > 0 ? 'characters/degul-oops' : 'characters/degul-push';
   if (state.machine === 'hands') {
-    const x = JAR_X - 56 * (1 - fraction ** 2);
+    const x = JAR_X - 62 * (1 - fraction ** 2);
     return { x, y: GROUND_Y, image: fraction > 0 ? 'labs/degul-lift' : 'characters/degul-push' };
   }
   if (state.machine === 'ramp') {
     const foot = getRampFoot(state.rampLengthM);
-    const x = effort.x - 54;
+    const x = effort.x - 58;
     const rampFraction = Math.max(0, (x - foot.x) / (DECK_EDGE.x - foot.x));
     const { y } = interpolatePoint({ from: foot, to: DECK_EDGE }, rampFraction);
     return { x, y, rotationRad, image };
   }
-  return { x: effort.x - 36, y: GROUND_Y, rotationRad, image };
+  return { x: effort.x - 40, y: GROUND_Y, rotationRad, image };
 }
 
 export function getMachineLayout(state: MachineState) {
@@ -90,7 +97,7 @@ export function getMachineLayout(state: MachineState) {
   const fraction = getLiftFraction(state);
   const effort = interpolatePoint(path, fraction);
   const effortN = getEffortN(state);
-  const angleRad = Math.atan2(path.to.y - path.from.y, path.to.x - path.from.x);
+  const angleRad = getSegmentAngleRad(path);
   const isRamp = state.machine === 'ramp';
   const jarY = GROUND_Y - JAR_HALF_HEIGHT - fraction * DECK_HEIGHT_M * UNITS_PER_M;
   const jar = { x: isRamp ? effort.x : JAR_X, y: jarY, rotationRad: isRamp ? angleRad : 0 };
@@ -98,12 +105,14 @@ export function getMachineLayout(state: MachineState) {
   const ropeTurnRad = (-state.distanceM * UNITS_PER_M) / SHEAVE_RADIUS;
   const hookY = jarY - JAR_HALF_HEIGHT - (state.machine === 'movablePulley' ? 14 : -6);
   const arrowStart = isRamp ? { x: effort.x - 10, y: effort.y - 42 } : effort;
-  const distanceOffset = isRamp ? { x: 6, y: 42 } : { x: -22, y: 0 };
+  const distanceOffset = isRamp
+    ? { x: 6, y: 42 }
+    : { x: state.machine === 'hands' ? 34 : 14, y: 0 };
   return {
     jar,
     effort,
     degul: getDegulPose(state, effort),
-    rampFoot: { x: getRampFoot(state.rampLengthM).x, y: 326 },
+    rampFoot: { x: getRampFoot(state.rampLengthM).x, y: 320 },
     fixedSheave: { x: sheaveX, y: SHEAVE_Y, rotationRad: ropeTurnRad },
     movableSheave: { x: JAR_X, y: hookY, rotationRad: -ropeTurnRad / 2 },
     pullRope: createSegment({ x: sheaveX - SHEAVE_RADIUS, y: SHEAVE_Y }, 0, GROUND_Y - SHEAVE_Y),
@@ -122,11 +131,11 @@ export function getMachineLayout(state: MachineState) {
     work: { force: effortN / FORCE_CELL_N, distance: state.distanceM },
     graphForce: createSegment(
       { x: GRAPH_ORIGIN.x, y: GRAPH_ORIGIN.y + 12 },
-      (effortN / FORCE_CELL_N) * CELL_SIZE,
+      getForceWidth(effortN),
       0,
     ),
     graphDistance: createSegment(
-      { x: GRAPH_ORIGIN.x - 9, y: GRAPH_ORIGIN.y },
+      { x: GRAPH_ORIGIN.x - 11, y: GRAPH_ORIGIN.y },
       0,
       -state.distanceM * CELL_SIZE,
     ),

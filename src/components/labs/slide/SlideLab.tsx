@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import {
   getSlideEnergiesJ,
@@ -13,7 +12,7 @@ import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
 import { useTimeout } from '../../../hooks/useTimeout';
 import { formatEnergySum, formatQuantity } from '../frame/formatReadings';
-import { IconButton, PictureButton } from '../frame/LabControls';
+import { LabButton } from '../frame/LabButton';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { MotionBlocks } from '../frame/MotionBlocks';
 import { DragHandle } from '../stage/DragHandle';
@@ -25,7 +24,7 @@ import { getDragLevel, getMarkX, getSlideLayout, summarizeSlide } from './slideL
 
 /** How long a result stays on the stage before the ball returns to its start. */
 const RESULT_DURATION_MS = 2500;
-const GESTURE = createSegment({ x: 72, y: 218 }, -30, -84);
+const GESTURE = createSegment({ x: 88, y: 232 }, -42, -116);
 const BALLS = [
   { massKg: LIGHT_MASS_KG, image: 'labs/degul-ball', name: 'light' },
   { massKg: HEAVY_MASS_KG, image: 'labs/degul-heavy', name: 'heavy' },
@@ -68,27 +67,28 @@ export function SlideLab({ session }: LabProps) {
       controls={
         <>
           {BALLS.map(ball => (
-            <PictureButton
+            <LabButton
               key={ball.name}
               image={ball.image}
               label={t(`energyLabs.slide.${ball.name}`)}
+              caption={t(`energyLabs.slide.captions.${ball.name}`)}
               isSelected={ball.massKg === massKg}
               onPress={() => dispatch({ type: 'setMass', massKg: ball.massKg })}
             />
           ))}
-          <IconButton
+          <LabButton
             icon="arrow-down"
             label={t('labs.lower')}
             disabled={level === 1}
             onPress={() => dispatch({ type: 'setLevel', level: level - 1 })}
           />
-          <IconButton
+          <LabButton
             icon="arrow-up"
             label={t('labs.raise')}
             disabled={level === MAX_LEVEL}
             onPress={() => dispatch({ type: 'setLevel', level: level + 1 })}
           />
-          <IconButton icon="play" label={t('labs.start')} isPrimary onPress={releaseBall} />
+          <LabButton icon="play" label={t('labs.start')} isPrimary onPress={releaseBall} />
         </>
       }
     >
@@ -96,23 +96,25 @@ export function SlideLab({ session }: LabProps) {
         <StageImage
           image="labs/flag"
           at={{ x: getMarkX(goalMark), y: GROUND_Y }}
-          width={104}
+          width={120}
           anchorY={BASE_ANCHOR_Y}
-          style={styles.flag}
         />
       )}
       {stopMark !== null && (
         <StageLabel
-          at={{ x: 230, y: 128 }}
+          at={{ x: 240, y: 60 }}
           color="distance"
           text={t('energyLabs.slide.result', { mark: stopMark })}
         />
       )}
       <DottedDistance layout={layout} part="distance" />
       <Sprite layout={layout} part="box" image="props/crate" width={55} />
-      {BALLS.map(({ image }) => (
-        <Sprite key={image} layout={layout} part="ball" image={image} width={76} />
-      ))}
+      <Sprite
+        layout={layout}
+        part="ball"
+        image={BALLS.find(ball => ball.massKg === massKg)!.image}
+        width={76}
+      />
       <ForceArrow layout={layout} part="push" />
       <DragHandle
         layout={layout}
@@ -127,8 +129,3 @@ export function SlideLab({ session }: LabProps) {
     </LabFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  // Points inwards, so that it stays on the stage at the last mark.
-  flag: { transform: [{ scaleX: -1 }] },
-});

@@ -1,7 +1,6 @@
 import {
   getBoxMark,
   getSlideEnergiesJ,
-  HEAVY_MASS_KG,
   LEVEL_HEIGHT_M,
   MARK_SPACING_M,
   sampleSlide,
@@ -34,7 +33,6 @@ export function getSlideLayout(state: SlideState) {
     x: SLIDE_END.x - runM * UNITS_PER_M + boxShift,
     y: SLIDE_END.y - heightM * UNITS_PER_M,
     rotationRad: angleRad / 3,
-    image: state.massKg === HEAVY_MASS_KG ? 'labs/degul-heavy' : 'labs/degul-ball',
   };
   const isPushing = state.phase === 'moving' && state.positionM > 0;
   const box = { x: BOX_START_X + boxShift, y: GROUND_Y - BOX_HALF_SIDE };
@@ -51,7 +49,6 @@ export function getSlideLayout(state: SlideState) {
 export function summarizeSlide(state: SlideState) {
   'worklet';
   return {
-    phase: state.phase,
     massKg: state.massKg,
     level: Math.round(state.startLevel),
     goalMark: state.goalMark,

@@ -1,13 +1,7 @@
-import {
-  useDerivedValue,
-  useReducedMotion,
-  useSharedValue,
-  withSpring,
-  type SharedValue,
-} from 'react-native-reanimated';
-import { SPRINGS } from '../../../config/theme';
+import { memo } from 'react';
+import { useDerivedValue, useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import type { SortingAction, SortingItem, SortingState } from '../../../domain/labs/sortingModel';
-import { DragHandle } from '../stage/DragHandle';
+import { DraggableItem } from '../stage/DraggableItem';
 import { Sprite } from '../stage/Sprite';
 import { findBinIndex, getItemMotion, ITEM_SPRITES } from './sortingLayout';
 
@@ -18,41 +12,29 @@ interface SortableItemProps {
   dispatch: (action: SortingAction) => void;
 }
 
-/** An item of the scene. It springs back after a drag, so it can be sorted again. */
-export function SortableItem({ item, state, dispatch }: SortableItemProps) {
-  const { image, width, x: homeX, y: homeY } = ITEM_SPRITES[item];
-  const x = useSharedValue(homeX);
-  const y = useSharedValue(homeY);
+/** An item of the scene. It returns after a drag, so it can be sorted again. */
+export const SortableItem = memo(function SortableItemView(props: SortableItemProps) {
+  const { item, state, dispatch } = props;
+  const { image, width, ...home } = ITEM_SPRITES[item];
   const isMotionReduced = useReducedMotion();
   const layout = useDerivedValue(() => ({
-    item: {
-      ...getItemMotion(item, isMotionReduced ? 0 : state.value.elapsedSec),
-      x: x.value,
-      y: y.value,
-    },
+    item: { x: 0, y: 0, ...getItemMotion(item, isMotionReduced ? 0 : state.value.elapsedSec) },
   }));
   return (
-    <>
+    <DraggableItem
+      name={item}
+      home={home}
+      size={width}
+      onGrab={() => {
+        'worklet';
+        dispatch({ type: 'select', item });
+      }}
+      onDrop={point => {
+        'worklet';
+        dispatch({ type: 'drop', binIndex: findBinIndex(state.value, point) });
+      }}
+    >
       <Sprite layout={layout} part="item" image={image} width={width} />
-      <DragHandle
-        layout={layout}
-        part="item"
-        name={item}
-        size={width}
-        onDrag={point => {
-          'worklet';
-          x.set(point.x);
-          y.set(point.y);
-          dispatch({ type: 'select', item });
-        }}
-        onRelease={() => {
-          'worklet';
-          const binIndex = findBinIndex(state.value, { x: x.value, y: y.value });
-          dispatch({ type: 'drop', binIndex });
-          x.set(withSpring(homeX, SPRINGS.enter));
-          y.set(withSpring(homeY, SPRINGS.enter));
-        }}
-      />
-    </>
+    </DraggableItem>
   );
-}
+});

@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDerivedValue } from 'react-native-reanimated';
-import { ENERGY_COLORS } from '../../../config/theme';
 import { SORTING_ITEM_TEXTS } from '../../../content/labs';
 import { SORTING_ITEMS, SORTING_MODEL } from '../../../domain/labs/sortingModel';
 import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
 import { EnergyBlock } from '../../common/EnergyBlocks';
-import { IconButton, PictureButton, StatusLine } from '../frame/LabControls';
+import { LabButton } from '../frame/LabButton';
+import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { Actor, Sprite, StageImage } from '../stage/Sprite';
 import { StageBox } from '../stage/StageBox';
@@ -21,7 +21,7 @@ const DEGUL_IMAGES = [
   'characters/degul-think',
 ] as const;
 /** It ends short of the bins, so it gives no answer away. */
-const GESTURE = { from: ITEM_SPRITES.pinwheel, to: { x: 130, y: 240 } };
+const GESTURE = { from: { x: 146, y: 96 }, to: { x: 146, y: 244 } };
 const OUTCOME_COLORS = { none: 'text', match: 'success', mismatch: 'warning' } as const;
 
 export function SortingLab({ session }: LabProps) {
@@ -54,25 +54,28 @@ export function SortingLab({ session }: LabProps) {
       meter={<StatusLine text={getStatus()} color={OUTCOME_COLORS[outcome]} />}
       controls={
         <>
-          <IconButton
+          <LabButton
             icon="search"
             label={t('energyLabs.sorting.nextItem')}
+            caption={t('energyLabs.sorting.captions.nextItem')}
             isPrimary
             onPress={selectNextItem}
           />
           {bins.map(({ kind }, binIndex) => (
-            <PictureButton
+            <LabButton
               key={kind}
-              image={`icons/energy-${kind}`}
-              backgroundColor={ENERGY_COLORS[kind]}
+              energyKind={kind}
+              caption={t(`common.energyKinds.${kind}`)}
+              disabled={selectedItem === null}
               label={t('energyLabs.sorting.drop', { kind: t(`common.energyKinds.${kind}`) })}
               onPress={() => dispatch({ type: 'drop', binIndex })}
             />
           ))}
           {session.challenge === null && (
-            <IconButton
+            <LabButton
               icon="swap-horizontal"
               label={t('energyLabs.sorting.nextRound')}
+              caption={t('energyLabs.sorting.captions.nextRound')}
               onPress={() => dispatch({ type: 'nextRound' })}
             />
           )}

@@ -1,34 +1,31 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { ImageName } from '../../../types/content';
 import { useStageScale, type PartProps, type Pose } from './stageGeometry';
+import { usePart } from './usePart';
 
 interface AnchorProps<Part extends string> extends PartProps<Part, Pose> {
-  /** Compared with the pose's `image`. */
-  image?: ImageName;
   children: ReactNode;
 }
 
 /** An origin that follows a pose. Its children position themselves around it. */
-export function Anchor<Part extends string>({ layout, part, image, children }: AnchorProps<Part>) {
+export function Anchor<Part extends string>(props: AnchorProps<Part>) {
   const stageScale = useStageScale();
+  const pose = usePart<Part, Pose>(props);
   const poseStyle = useAnimatedStyle(() => {
-    const pose = layout.value[part];
-    const scale = pose.scale ?? 1;
-    const hasOtherImage = image !== undefined && (pose.image ?? image) !== image;
+    const { x, y, rotationRad = 0, scale = 1, isMirrored, isHidden } = pose.value;
     return {
-      opacity: pose.isHidden || hasOtherImage ? 0 : 1,
+      opacity: isHidden ? 0 : 1,
       transform: [
-        { translateX: pose.x * stageScale },
-        { translateY: pose.y * stageScale },
-        { rotate: `${pose.rotationRad ?? 0}rad` },
-        { scaleX: pose.isMirrored ? -scale : scale },
+        { translateX: x * stageScale },
+        { translateY: y * stageScale },
+        { rotate: `${rotationRad}rad` },
+        { scaleX: isMirrored ? -scale : scale },
         { scaleY: scale },
       ],
     };
   });
-  return <Animated.View style={[styles.anchor, poseStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.anchor, poseStyle]}>{props.children}</Animated.View>;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,15 @@
-import { StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SIZES, SPRINGS } from '../../../config/theme';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { ClayImage } from '../../common/ClayImage';
+import { StageImage } from './Sprite';
 import { useStageScale, type PartProps, type StagePoint } from './stageGeometry';
+import { usePart } from './usePart';
 
-const KNOB_SIZE = 30;
+const KNOB_SIZE = 34;
 const HELD_SCALE = 1.25;
 
 interface DragHandleProps<Part extends string> extends PartProps<Part, StagePoint> {
@@ -19,13 +21,17 @@ interface DragHandleProps<Part extends string> extends PartProps<Part, StagePoin
   knob?: 'horizontal' | 'vertical' | 'diagonal';
   /** A worklet. It receives the point to which the finger asks the handle's centre to go. */
   onDrag: (point: StagePoint) => void;
-  /** A worklet. */
+  /** Both are worklets. */
+  onGrab?: () => void;
   onRelease?: () => void;
+  /** Positioned around the handle's centre. */
+  children?: ReactNode;
 }
 
 /** A touch target that follows a part. Screen readers use the lab's buttons instead. */
 export function DragHandle<Part extends string>(props: DragHandleProps<Part>) {
-  const { layout, part, name = part, size = 0, knob, onDrag, onRelease } = props;
+  const { name = props.part, size = 0, knob, onGrab, onDrag, onRelease, children } = props;
+  const center = usePart<Part, StagePoint>(props);
   const scale = useStageScale();
   const playFeedback = useFeedback();
   const side = Math.max(SIZES.touchTarget, size * scale);
@@ -33,8 +39,8 @@ export function DragHandle<Part extends string>(props: DragHandleProps<Part>) {
   const pressScale = useSharedValue(1);
   const followStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: layout.value[part].x * scale - side / 2 },
-      { translateY: layout.value[part].y * scale - side / 2 },
+      { translateX: center.value.x * scale - side / 2 },
+      { translateY: center.value.y * scale - side / 2 },
       { scale: pressScale.value },
     ],
   }));
@@ -42,10 +48,11 @@ export function DragHandle<Part extends string>(props: DragHandleProps<Part>) {
   const pan = Gesture.Pan()
     .minDistance(0)
     .onBegin(({ absoluteX, absoluteY }) => {
-      const { x, y } = layout.value[part];
+      const { x, y } = center.value;
       grabOffset.set({ x: x - absoluteX / scale, y: y - absoluteY / scale });
       pressScale.set(withSpring(HELD_SCALE, SPRINGS.release));
       scheduleOnRN(playFeedback, 'place');
+      onGrab?.();
       onDrag({ x, y });
     })
     .onUpdate(({ absoluteX, absoluteY }) => {
@@ -63,7 +70,10 @@ export function DragHandle<Part extends string>(props: DragHandleProps<Part>) {
         testID={`lab-handle-${name}`}
         style={[styles.handle, { width: side, height: side }, followStyle]}
       >
-        {knob && <ClayImage name={`labs/knob-${knob}`} size={KNOB_SIZE * scale} />}
+        <View>
+          {knob && <StageImage image={`labs/knob-${knob}`} width={KNOB_SIZE} />}
+          {children}
+        </View>
       </Animated.View>
     </GestureDetector>
   );

@@ -1,24 +1,28 @@
-import { memo, type ReactNode } from 'react';
+import range from 'lodash-es/range';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { CLAY_COLORS, COLORS, RADII, SHADOWS } from '../../../config/theme';
 import { Anchor } from './Anchor';
 import { Sprite } from './Sprite';
 import { StageBox } from './StageBox';
-import { getSegmentLength, useStageScale, type PartProps, type Segment } from './stageGeometry';
+import {
+  getSegmentAngleRad,
+  getSegmentLength,
+  memoizePart,
+  useStageScale,
+  type PartProps,
+  type Segment,
+} from './stageGeometry';
 
 const MAX_SEGMENT_LENGTH = 280;
-const ARROW_HEAD_SIZE = 26;
+const ARROW_HEAD_SIZE = 28;
 /** The length that the head adds beyond the end of the shaft. */
-const ARROW_TIP_LENGTH = 13;
-const ARROW_THICKNESS = 11;
+const ARROW_TIP_LENGTH = 14;
+const ARROW_THICKNESS = 12;
 const ROPE_THICKNESS = 4;
-const DOT_SIZE = 8;
-const DOT_SPACING = 12;
-const DOT_OFFSETS = Array.from(
-  { length: Math.floor(MAX_SEGMENT_LENGTH / DOT_SPACING) },
-  (_, index) => MAX_SEGMENT_LENGTH - DOT_SIZE / 2 - index * DOT_SPACING,
-);
+const DOT_SIZE = 9;
+const DOT_SPACING = 14;
 
 type SegmentProps<Part extends string> = PartProps<Part, Segment>;
 
@@ -34,13 +38,13 @@ function Strip<Part extends string>(props: StripProps<Part>) {
   const { layout, part, thickness, endInset = 0, color, children } = props;
   const scale = useStageScale();
   const poses = useDerivedValue(() => {
-    const { from, to } = layout.value[part];
-    return { start: { ...from, rotationRad: Math.atan2(to.y - from.y, to.x - from.x) } };
+    const segment = layout.value[part];
+    return { start: { ...segment.from, rotationRad: getSegmentAngleRad(segment) } };
   });
-  const slideStyle = useAnimatedStyle(() => {
-    const length = getSegmentLength(layout.value[part]) - endInset;
-    return { transform: [{ translateX: (length - MAX_SEGMENT_LENGTH) * scale }] };
-  });
+  const length = useDerivedValue(() => getSegmentLength(layout.value[part]) - endInset);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (length.value - MAX_SEGMENT_LENGTH) * scale }],
+  }));
   return (
     <Anchor layout={poses} part="start">
       <StageBox width={MAX_SEGMENT_LENGTH} height={thickness} anchorX={0} style={styles.clip}>
@@ -59,18 +63,20 @@ function Strip<Part extends string>(props: StripProps<Part>) {
 }
 
 /** An arrow from the segment's start to its end. It is hidden at zero length. */
-export function ForceArrow<Part extends string>({ layout, part }: SegmentProps<Part>) {
+export const ForceArrow = memoizePart(function ForceArrowView<Part extends string>(
+  props: SegmentProps<Part>,
+) {
+  const { layout, part } = props;
   const poses = useDerivedValue(() => {
-    const { from, to } = layout.value[part];
-    const rotationRad = Math.atan2(to.y - from.y, to.x - from.x);
-    const scale = Math.min(1, getSegmentLength({ from, to }) / ARROW_HEAD_SIZE);
-    return { head: { ...to, rotationRad, scale, isHidden: scale === 0 } };
+    const segment = layout.value[part];
+    const scale = Math.min(1, getSegmentLength(segment) / ARROW_HEAD_SIZE);
+    const rotationRad = getSegmentAngleRad(segment);
+    return { head: { ...segment.to, rotationRad, scale, isHidden: scale === 0 } };
   });
   return (
     <>
       <Strip
-        layout={layout}
-        part={part}
+        {...props}
         thickness={ARROW_THICKNESS}
         endInset={ARROW_TIP_LENGTH}
         color={COLORS.force}
@@ -84,28 +90,32 @@ export function ForceArrow<Part extends string>({ layout, part }: SegmentProps<P
       />
     </>
   );
-}
-
-const Dots = memo(function DotsView() {
-  return DOT_OFFSETS.map(x => (
-    <StageBox key={x} at={{ x, y: DOT_SIZE / 2 }} width={DOT_SIZE} style={styles.dot} />
-  ));
 });
 
-export function DottedDistance<Part extends string>(props: SegmentProps<Part>) {
+interface DottedDistanceProps<Part extends string> extends SegmentProps<Part> {
+  /** In stage units. */
+  dotSpacing?: number;
+}
+
+export const DottedDistance = memoizePart(function DottedDistanceView<Part extends string>(
+  props: DottedDistanceProps<Part>,
+) {
+  const { dotSpacing = DOT_SPACING } = props;
   return (
     <Strip {...props} thickness={DOT_SIZE}>
-      <Dots />
+      {range(MAX_SEGMENT_LENGTH - DOT_SIZE / 2, 0, -dotSpacing).map(x => (
+        <StageBox key={x} at={{ x, y: DOT_SIZE / 2 }} width={DOT_SIZE} style={styles.dot} />
+      ))}
     </Strip>
   );
-}
+});
 
-export function Rope<Part extends string>(props: SegmentProps<Part>) {
+export const Rope = memoizePart(function RopeView<Part extends string>(props: SegmentProps<Part>) {
   return <Strip {...props} thickness={ROPE_THICKNESS} color={CLAY_COLORS.woodEdge} />;
-}
+});
 
 const styles = StyleSheet.create({
-  clip: { overflow: 'hidden', borderRadius: 3 },
+  clip: { overflow: 'hidden' },
   solid: { boxShadow: SHADOWS.shine },
   dot: {
     borderRadius: RADII.pill,

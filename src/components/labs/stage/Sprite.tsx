@@ -1,30 +1,46 @@
 import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { ImageName } from '../../../types/content';
 import { ClayImage } from '../../common/ClayImage';
 import { Anchor } from './Anchor';
 import { StageBox, type StageBoxProps } from './StageBox';
-import { BASE_ANCHOR_Y, type PartProps, type Pose } from './stageGeometry';
+import { BASE_ANCHOR_Y, memoizePart, type PartProps, type Pose } from './stageGeometry';
 
 interface StageImageProps extends StageBoxProps {
   image: ImageName;
 }
 
-export function StageImage({ image, ...boxProps }: StageImageProps) {
+export const StageImage = memoizePart(function StageImageView(props: StageImageProps) {
   return (
-    <StageBox {...boxProps}>
-      <ClayImage name={image} resizeMode="stretch" style={styles.image} />
+    <StageBox {...props}>
+      <ClayImage name={props.image} resizeMode="stretch" style={styles.image} />
     </StageBox>
   );
-}
+});
 
 type SpriteProps<Part extends string> = StageImageProps & PartProps<Part, Pose>;
 
 /** A picture that follows a pose. */
-export function Sprite<Part extends string>({ layout, part, ...imageProps }: SpriteProps<Part>) {
+export const Sprite = memoizePart(function SpriteView<Part extends string>(
+  props: SpriteProps<Part>,
+) {
+  const { layout, part, ...imageProps } = props;
   return (
-    <Anchor layout={layout} part={part} image={imageProps.image}>
+    <Anchor layout={layout} part={part}>
       <StageImage {...imageProps} />
     </Anchor>
+  );
+});
+
+/** Visible while the pose names `image`. */
+function ActorImage<Part extends string>({ layout, part, image, width }: SpriteProps<Part>) {
+  const visibilityStyle = useAnimatedStyle(() => ({
+    opacity: layout.value[part].image === image ? 1 : 0,
+  }));
+  return (
+    <Animated.View style={visibilityStyle}>
+      <StageImage image={image} width={width} anchorY={BASE_ANCHOR_Y} />
+    </Animated.View>
   );
 }
 
@@ -35,18 +51,17 @@ interface ActorProps<Part extends string> extends PartProps<Part, Pose> {
 }
 
 /** A character that stands on its pose, over a soft shadow. */
-export function Actor<Part extends string>({ images, width, ...partProps }: ActorProps<Part>) {
+export const Actor = memoizePart(function ActorView<Part extends string>(props: ActorProps<Part>) {
+  const { images, width, ...partProps } = props;
   return (
-    <>
-      <Anchor {...partProps}>
-        <StageImage image="labs/shadow" width={width * 0.9} />
-      </Anchor>
+    <Anchor {...partProps}>
+      <StageImage image="labs/shadow" width={width * 0.9} />
       {images.map(image => (
-        <Sprite key={image} {...partProps} image={image} width={width} anchorY={BASE_ANCHOR_Y} />
+        <ActorImage key={image} {...partProps} image={image} width={width} />
       ))}
-    </>
+    </Anchor>
   );
-}
+});
 
 const styles = StyleSheet.create({
   image: { width: '100%', height: '100%' },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { COLORS, RADII, SHADOWS } from '../../../config/theme';
 import { useStageScale, type StagePoint } from './stageGeometry';
 
 export interface StageBoxProps {
@@ -32,7 +33,13 @@ export function StageBox(props: StageBoxProps) {
   );
 }
 
+/** A white card on the stage. */
+export function StagePanel(props: StageBoxProps) {
+  return <StageBox {...props} style={styles.panel} />;
+}
+
 const styles = StyleSheet.create({
+  panel: { borderRadius: RADII.tile, backgroundColor: COLORS.surface, boxShadow: SHADOWS.pill },
   passive: { position: 'absolute', pointerEvents: 'none' },
   interactive: {
     position: 'absolute',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SHADOWS, SPACING, type ColorName } from '../../../config/theme';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
@@ -12,20 +13,28 @@ interface StageLabelProps {
   color?: ColorName;
   /** The centre. Defaults to the origin of the parent. */
   at?: StagePoint;
+  /** Omits the pill. */
+  isOnPanel?: boolean;
 }
 
-export function StageLabel({ text, color, at }: StageLabelProps) {
-  const { isTablet } = useScreenGeometry();
+export const StageLabel = memo(function StageLabelView(props: StageLabelProps) {
+  const { text, color, at, isOnPanel } = props;
+  const { isTablet, isCompact } = useScreenGeometry();
+  const phoneVariant = isCompact ? 'captionBold' : 'tag';
   return (
     <StageBox at={at} width={STAGE_WIDTH} height={LINE_BOX_HEIGHT} style={styles.box}>
-      <View style={styles.pill}>
-        <Typography variant={isTablet ? 'title' : 'tag'} color={color} maxFontSizeMultiplier={1}>
+      <View style={!isOnPanel && styles.pill}>
+        <Typography
+          variant={isTablet ? 'title' : phoneVariant}
+          color={color}
+          maxFontSizeMultiplier={1}
+        >
           {text}
         </Typography>
       </View>
     </StageBox>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },

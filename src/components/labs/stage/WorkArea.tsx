@@ -1,16 +1,16 @@
-import { memo } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { CLAY_COLORS, COLORS, SHADOWS } from '../../../config/theme';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { StageBox } from './StageBox';
-import { useStageScale, type PartProps, type StagePoint } from './stageGeometry';
+import { memoizePart, useStageScale, type PartProps, type StagePoint } from './stageGeometry';
+import { usePart } from './usePart';
 
 /** Keeps floating-point error from leaving the last block uncounted. */
 const BLOCK_TOLERANCE = 1e-6;
 
-export interface WorkExtent {
+interface WorkExtent {
   /** Both in cells, and possibly fractional. */
   force: number;
   distance: number;
@@ -26,7 +26,7 @@ interface CellsProps extends Grid {
   style: ViewStyle;
 }
 
-const Cells = memo(function CellsView({ cellSize, columnCount, rowCount, style }: CellsProps) {
+function Cells({ cellSize, columnCount, rowCount, style }: CellsProps) {
   const borderRadius = cellSize * useStageScale() * 0.2;
   return Array.from({ length: columnCount * rowCount }, (_, index) => (
     <StageBox
@@ -39,7 +39,7 @@ const Cells = memo(function CellsView({ cellSize, columnCount, rowCount, style }
       style={[style, { borderRadius }]}
     />
   ));
-});
+}
 
 interface WorkAreaProps<Part extends string> extends PartProps<Part, WorkExtent>, Grid {
   /** The bottom left corner. */
@@ -47,8 +47,11 @@ interface WorkAreaProps<Part extends string> extends PartProps<Part, WorkExtent>
 }
 
 /** Shows work as a rectangle of blocks, with force across and distance upwards. Each one ticks. */
-export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
-  const { layout, part, at, cellSize, columnCount, rowCount } = props;
+export const WorkArea = memoizePart(function WorkAreaView<Part extends string>(
+  props: WorkAreaProps<Part>,
+) {
+  const { at, cellSize, columnCount, rowCount } = props;
+  const extent = usePart<Part, WorkExtent>(props);
   const playFeedback = useFeedback();
   const grid = { cellSize, columnCount, rowCount };
   const cellPoints = cellSize * useStageScale();
@@ -63,15 +66,15 @@ export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
     };
   }
   useAnimatedReaction(
-    () => Math.floor(layout.value[part].force * layout.value[part].distance + BLOCK_TOLERANCE),
+    () => Math.floor(extent.value.force * extent.value.distance + BLOCK_TOLERANCE),
     (blockCount, previousCount) => {
       if (previousCount !== null && blockCount > previousCount) {
         scheduleOnRN(playFeedback, 'tick');
       }
     },
   );
-  const clipStyle = useAnimatedStyle(() => getOffsetStyle(layout.value[part], 1));
-  const contentStyle = useAnimatedStyle(() => getOffsetStyle(layout.value[part], -1));
+  const clipStyle = useAnimatedStyle(() => getOffsetStyle(extent.value, 1));
+  const contentStyle = useAnimatedStyle(() => getOffsetStyle(extent.value, -1));
 
   return (
     <StageBox
@@ -90,7 +93,7 @@ export function WorkArea<Part extends string>(props: WorkAreaProps<Part>) {
       </Animated.View>
     </StageBox>
   );
-}
+});
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import type { ImageName } from '../../../types/content';
 
 /** The playable area, in stage units. The origin is its top left corner and y points down. */
@@ -20,7 +20,7 @@ export interface Pose extends StagePoint {
   scale?: number;
   isMirrored?: boolean;
   isHidden?: boolean;
-  /** Of several sprites that share this pose, only the one with this image is visible. */
+  /** The picture that an `Actor` shows. */
   image?: ImageName;
 }
 
@@ -30,10 +30,13 @@ export interface Segment {
 }
 
 /** Names one entry of a lab's layout, which a worklet derives from the model's state. */
-export interface PartProps<Part extends string, Value> {
+export interface PartProps<Part extends string | number, Value> {
   layout: { readonly value: Record<NoInfer<Part>, Value> };
   part: Part;
 }
+
+/** `memo` that keeps a component's type parameter. */
+export const memoizePart = memo as <Component>(component: Component) => Component;
 
 /** Points per stage unit. */
 export const StageScaleContext = createContext(1);
@@ -50,6 +53,11 @@ export function createSegment(from: StagePoint, deltaX: number, deltaY: number):
 export function getSegmentLength({ from, to }: Segment): number {
   'worklet';
   return Math.hypot(to.x - from.x, to.y - from.y);
+}
+
+export function getSegmentAngleRad({ from, to }: Segment): number {
+  'worklet';
+  return Math.atan2(to.y - from.y, to.x - from.x);
 }
 
 export function interpolatePoint({ from, to }: Segment, fraction: number): StagePoint {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { TrackAction, TrackState } from '../../../domain/labs/trackModel';
 import { DragHandle } from '../stage/DragHandle';
@@ -10,7 +11,11 @@ interface TrackKnobProps {
   dispatch: (action: TrackAction) => void;
 }
 
-export function TrackKnob({ pointIndex, state, dispatch }: TrackKnobProps) {
+export const TrackKnob = memo(function TrackKnobView({
+  pointIndex,
+  state,
+  dispatch,
+}: TrackKnobProps) {
   const heightsM = useDerivedValue(() => state.value.heightsM);
   const layout = useDerivedValue(() => ({ knob: getKnobPoint(heightsM.value, pointIndex) }));
   return (
@@ -25,4 +30,4 @@ export function TrackKnob({ pointIndex, state, dispatch }: TrackKnobProps) {
       }}
     />
   );
-}
+});

@@ -16,18 +16,22 @@ import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
 import { Button } from '../../common/Button';
 import { formatEnergySum, formatQuantity } from '../frame/formatReadings';
-import { IconButton } from '../frame/LabControls';
+import { LabButton } from '../frame/LabButton';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { MotionBlocks } from '../frame/MotionBlocks';
 import { Sprite, StageImage } from '../stage/Sprite';
 import { StageBox } from '../stage/StageBox';
 import { createSegment } from '../stage/stageGeometry';
+import { StageLabel } from '../stage/StageLabel';
 import { TrackKnob } from './TrackKnob';
 import { getKnobPoint, getTrackLayout, getTrackPoint, summarizeTrack } from './trackLayout';
 import { TrackTube } from './TrackTube';
 
 const MIDDLE_POINT_INDEX = 2;
 const FRICTION_BUTTON_CENTER = { x: 180, y: 36 };
+const FRICTION_GESTURE = createSegment({ x: 226, y: 52 }, 0, 0);
+/** Puts the hand's fingertip on the rim of a knob. */
+const KNOB_RIM_OFFSET = 12;
 
 export function TrackLab({ session }: LabProps) {
   const { t } = useTranslation();
@@ -53,40 +57,44 @@ export function TrackLab({ session }: LabProps) {
     return `${quantities}\n${formatEnergySum(t, getTrackEnergiesJ(current))}`;
   }
 
+  const knob = getKnobPoint(heightsM, MIDDLE_POINT_INDEX);
+  const knobGesture = createSegment(
+    { x: knob.x + KNOB_RIM_OFFSET, y: knob.y + KNOB_RIM_OFFSET },
+    0,
+    60,
+  );
   return (
     <LabFrame
       session={session}
       scene="labs/scenes/park"
-      gesture={
-        canChangeFriction
-          ? createSegment(FRICTION_BUTTON_CENTER, 0, 0)
-          : createSegment(getKnobPoint(heightsM, MIDDLE_POINT_INDEX), 0, 50)
-      }
+      gesture={canChangeFriction ? FRICTION_GESTURE : knobGesture}
       getReadings={getReadings}
       meter={<MotionBlocks layout={layout} capacity={MAX_TRACK_HEIGHT_M} />}
       controls={
         <>
-          <IconButton
+          <LabButton
             icon="locate"
             label={t('energyLabs.track.nextPoint', { pointNumber: pointIndex + 1, heightM })}
+            caption={t('energyLabs.track.pointCaption')}
             onPress={() => setPointIndex((pointIndex + 1) % TRACK_POINT_COUNT)}
           />
-          <IconButton
+          <LabButton
             icon="arrow-down"
             label={t('labs.lower')}
+            disabled={heightM === 0}
             onPress={() => dispatch({ type: 'setHeight', pointIndex, heightM: heightM - 1 })}
           />
-          <IconButton
+          <LabButton
             icon="arrow-up"
             label={t('labs.raise')}
+            disabled={heightM === MAX_TRACK_HEIGHT_M}
             onPress={() => dispatch({ type: 'setHeight', pointIndex, heightM: heightM + 1 })}
           />
-          <Button
+          <LabButton
             label={t(isMoving ? 'energyLabs.track.stop' : 'labs.start')}
             icon={isMoving ? 'stop' : 'play'}
-            isSmall
+            isPrimary
             onPress={() => dispatch({ type: isMoving ? 'rewind' : 'release' })}
-            style={styles.startButton}
           />
         </>
       }
@@ -98,8 +106,13 @@ export function TrackLab({ session }: LabProps) {
         width={48}
         anchorY={0.8}
       />
+      <StageLabel
+        at={{ x: 110, y: getTrackPoint(0, heightsM[0]!).y }}
+        text={t('energyLabs.track.startHeight')}
+        color="distance"
+      />
       <Sprite layout={layout} part="rider" image="labs/degul-ball" width={68} />
-      <StageBox at={getKnobPoint(heightsM, pointIndex)} width={38} style={styles.selection} />
+      <StageBox at={getKnobPoint(heightsM, pointIndex)} width={42} style={styles.selection} />
       {heightsM.map((_, index) => (
         <TrackKnob key={index} pointIndex={index} state={state} dispatch={dispatch} />
       ))}
@@ -119,6 +132,5 @@ export function TrackLab({ session }: LabProps) {
 }
 
 const styles = StyleSheet.create({
-  startButton: { flex: 1 },
   selection: { borderRadius: RADII.pill, backgroundColor: COLORS.distance },
 });

@@ -1,4 +1,5 @@
 import range from 'lodash-es/range';
+import { memo } from 'react';
 import Svg, { Line, Path } from 'react-native-svg';
 import { CLAY_COLORS, COLORS, TINTS } from '../../../config/theme';
 import { sampleTrack } from '../../../domain/labs/trackCurve';
@@ -17,8 +18,12 @@ interface TrackTubeProps {
   hasFriction: boolean;
 }
 
+function isSameTrack(previous: TrackTubeProps, next: TrackTubeProps): boolean {
+  return previous.hasFriction === next.hasFriction && `${previous.heightsM}` === `${next.heightsM}`;
+}
+
 /** The track as a tube on posts, and a dashed line at the height of its start. */
-export function TrackTube({ heightsM, hasFriction }: TrackTubeProps) {
+export const TrackTube = memo(function TrackTubeView({ heightsM, hasFriction }: TrackTubeProps) {
   const points = range(SAMPLE_COUNT + 1).map(index => {
     const xM = (index / SAMPLE_COUNT) * TRACK_LENGTH_M;
     return getTrackPoint(xM, sampleTrack(heightsM, xM).heightM);
@@ -67,4 +72,4 @@ export function TrackTube({ heightsM, hasFriction }: TrackTubeProps) {
       </Svg>
     </StageBox>
   );
-}
+}, isSameTrack);
