@@ -80,7 +80,7 @@ export const tourExperiments: TourLeg = async ({ page, t, open, press, reach }) 
   await expect(page.getByText(t('experiments.predictHint'))).toBeVisible();
   await reach('experiment-prediction');
   await press(prediction.choices[1]!.label);
-  await page.getByRole('tab', { name: timeline.chapters.at(-2)!.title }).click();
+  await page.getByRole('tab', { name: timeline.chapters.at(-1)!.title }).click();
   await reach('experiment-response');
   await page.getByRole('tab', { name: t('experiments.tabs.summary') }).click();
   await page.getByRole('checkbox').first().click();

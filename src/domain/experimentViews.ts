@@ -1,14 +1,12 @@
 import type { Experiment, VideoTimeline } from '../types/content';
 import type { ExperimentView } from '../types/records';
-import {
-  getChapterIndex,
-  getResumeSec,
-  isWatchedPosition,
-  type VideoPosition,
-} from './videoProgress';
+import { getResumeSec, isWatchedPosition, type VideoPosition } from './videoProgress';
 
 /** The length of the thinking pause that every video has after its prediction question. */
 export const PREDICTION_PAUSE_SEC = 3;
+
+/** A result chapter opens with the build-up, which an earlier response would spoil. */
+const RESULT_REVEAL_FRACTION = 0.6;
 
 /** Returns the stored record, or that of an unopened experiment. */
 export function getExperimentView(
@@ -52,8 +50,10 @@ export function isPredictionDue({ predictionSec }: VideoTimeline, positionSec: n
 }
 
 /** An experiment video ends with its result chapter and then its principle. */
-export function isResultShown(timeline: VideoTimeline, positionSec: number): boolean {
-  return getChapterIndex(timeline, positionSec) >= timeline.chapters.length - 2;
+export function isResultShown({ chapters }: VideoTimeline, positionSec: number): boolean {
+  const resultSec = chapters.at(-2)!.startSec;
+  const principleSec = chapters.at(-1)!.startSec;
+  return positionSec >= resultSec + (principleSec - resultSec) * RESULT_REVEAL_FRACTION;
 }
 
 /** Returns the first experiment that the family has not tried at home. */

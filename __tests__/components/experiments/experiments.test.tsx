@@ -78,7 +78,7 @@ test.each(EXPERIMENT.prediction.choices)(
     expect(screen.queryByText(response)).toBeNull();
 
     await advanceTime(1000);
-    await reportPosition(TIMELINE.chapters.at(-2)!.startSec);
+    await reportPosition(TIMELINE.chapters.at(-1)!.startSec - 1);
 
     expect(screen.getByText(response)).toBeOnTheScreen();
   },

@@ -12,8 +12,8 @@ const RISE_DISTANCE = 16;
 export const STAGGER_MS = 45;
 
 interface EntranceProps {
-  /** `rise` fades a card in from below; `pop` grows a reward from nothing. */
-  effect?: 'rise' | 'pop';
+  /** `rise` fades a card in from below, `fade` in place; `pop` grows a reward from nothing. */
+  effect?: 'rise' | 'fade' | 'pop';
   delayMs?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -25,12 +25,13 @@ export function Entrance({ effect = 'rise', delayMs = 0, style, children }: Entr
   useEffect(() => {
     fraction.set(withDelay(delayMs, withSpring(1, effect === 'pop' ? SPRINGS.pop : SPRINGS.enter)));
   }, [fraction, delayMs, effect]);
+  const riseDistance = effect === 'rise' ? RISE_DISTANCE : 0;
   const entranceStyle = useAnimatedStyle(() =>
     effect === 'pop'
       ? { transform: [{ scale: fraction.value }] }
       : {
           opacity: fraction.value,
-          transform: [{ translateY: (1 - fraction.value) * RISE_DISTANCE }],
+          transform: [{ translateY: (1 - fraction.value) * riseDistance }],
         },
   );
   return <Animated.View style={[style, entranceStyle]}>{children}</Animated.View>;

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     borderWidth: 2,
     borderColor: COLORS.surface,
-    backgroundColor: COLORS.pill,
+    backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.pill,
   },
 });

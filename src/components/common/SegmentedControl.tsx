@@ -43,7 +43,9 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.pill,
   },
   segment: {
-    flex: 1,
+    // A segment starts at the width of its label, so that a long word is not broken.
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

@@ -11,9 +11,11 @@ import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanima
 import { scheduleOnRN } from 'react-native-worklets';
 import { BUTTON_FINISHES, CLAY_COLORS, COLORS, RADII, SHADOWS, SIZES } from '../../config/theme';
 import { clampNumber, roundToStep } from '../../domain/numbers';
+import type { ImageName } from '../../types/content';
+import { ClayImage } from './ClayImage';
 import { Gradient } from './Gradient';
 
-const THUMB_SIZE = 30;
+export const THUMB_SIZE = 30;
 const TRACK_HEIGHT = 14;
 const DRAG_THRESHOLD = 4;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -32,6 +34,8 @@ export interface SliderProps {
   valueText?: string;
   /** The change of one screen-reader swipe. Defaults to `step`. */
   accessibilityStep?: number;
+  /** A picture of the thing that the slider moves. */
+  thumbImage?: ImageName;
   disabled?: boolean;
   /** Also names the pan gesture. */
   testID?: string;
@@ -118,6 +122,7 @@ export function Slider(props: SliderProps) {
         </View>
         <Animated.View style={[styles.thumb, thumbStyle]}>
           <Gradient colors={BUTTON_FINISHES.primary.gradient} borderRadius={THUMB_SIZE / 2} />
+          {props.thumbImage && <ClayImage name={props.thumbImage} style={styles.thumbImage} />}
         </Animated.View>
       </View>
     </GestureDetector>
@@ -142,6 +147,7 @@ const styles = StyleSheet.create({
     backgroundColor: CLAY_COLORS.blue,
     boxShadow: SHADOWS.shine,
   },
+  thumbImage: { top: -2, width: '100%', height: '100%' },
   thumb: {
     position: 'absolute',
     width: THUMB_SIZE,

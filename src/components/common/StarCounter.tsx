@@ -16,7 +16,7 @@ export function StarCounter() {
       testID="star-counter"
       accessibilityLabel={t('common.stars', { starCount })}
     >
-      <ClayImage name="icons/star" size={30} />
+      <ClayImage name="icons/star" size={28} />
       <Typography variant="title">{starCount}</Typography>
     </Pill>
   );

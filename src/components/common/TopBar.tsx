@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
+import { useScreenGeometry } from '../../hooks/useScreenGeometry';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { Pill } from './Pill';
 import { RoundButton } from './RoundButton';
@@ -21,6 +22,7 @@ interface TopBarProps {
 export function TopBar({ title, exit = 'back', onExit, children }: TopBarProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isNarrow } = useScreenGeometry();
   return (
     <View style={styles.bar}>
       <RoundButton
@@ -33,7 +35,7 @@ export function TopBar({ title, exit = 'back', onExit, children }: TopBarProps) 
           <Pill style={styles.titlePill}>
             <Typography
               role="heading"
-              variant={title.length > LONG_TITLE_LENGTH ? 'label' : 'title'}
+              variant={isNarrow || title.length > LONG_TITLE_LENGTH ? 'label' : 'title'}
               numberOfLines={2}
               style={styles.title}
             >
@@ -50,6 +52,11 @@ export function TopBar({ title, exit = 'back', onExit, children }: TopBarProps) 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   titleArea: { flex: 1, alignItems: 'flex-start' },
-  titlePill: { maxWidth: '100%' },
+  titlePill: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md - 2,
+    minWidth: 72,
+    justifyContent: 'center',
+  },
   title: { flexShrink: 1 },
 });

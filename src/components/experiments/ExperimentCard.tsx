@@ -59,10 +59,12 @@ export function ExperimentCard({ experiment }: ExperimentCardProps) {
           <Typography variant="caption" color="textMuted" style={styles.topic}>
             {topic.shortTitle}
           </Typography>
-          <Icon name="play-circle" size={16} color="link" />
-          <Typography variant="captionBold" color="link">
-            {formatDuration(getVideoTimeline(id).durationSec)}
-          </Typography>
+          <View style={styles.duration}>
+            <Icon name="play-circle" size={16} color="link" />
+            <Typography variant="captionBold" color="link">
+              {formatDuration(getVideoTimeline(id).durationSec)}
+            </Typography>
+          </View>
         </View>
       </View>
     </PressableCard>
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
   adultTag: { marginTop: -SPACING.lg - 2 },
   title: { flexGrow: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 2 },
+  duration: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   topic: { flexGrow: 1 },
 });

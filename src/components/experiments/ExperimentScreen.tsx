@@ -98,7 +98,10 @@ export function ExperimentScreen({ route }: ScreenProps<'Experiment'>) {
     >
       {thumbnail.status === 'ready' && (
         <ChipRow
-          options={timeline.chapters.map(({ title }, index) => ({ value: index, label: title }))}
+          options={timeline.chapters.map(({ title }, index) => ({
+            value: index,
+            label: `${index + 1}. ${title}`,
+          }))}
           selectedValue={getChapterIndex(timeline, positionSec)}
           onSelect={index => playback.playFrom(timeline.chapters[index]!.startSec)}
         />

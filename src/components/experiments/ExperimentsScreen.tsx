@@ -19,7 +19,7 @@ const CELL_PADDING = SIZES.gridGap / 2;
 
 export function ExperimentsScreen({ route, navigation }: ScreenProps<'Experiments'>) {
   const { t } = useTranslation();
-  const { width, contentWidth, insets, isTablet } = useScreenGeometry();
+  const { width, contentWidth, insets, isTablet, isNarrow } = useScreenGeometry();
   const topicId = route.params?.topicId;
   const watchedCount = useDocument('experimentViews').filter(view => view.watched).length;
   const experiments = EXPERIMENTS.filter(experiment => !topicId || experiment.topicId === topicId);
@@ -27,7 +27,7 @@ export function ExperimentsScreen({ route, navigation }: ScreenProps<'Experiment
     { value: undefined, label: t('experiments.all') },
     ...TOPICS.map(topic => ({ value: topic.id, label: topic.shortTitle })),
   ];
-  const counterText = `${watchedCount} / ${EXPERIMENTS.length}`;
+  const counterText = `${watchedCount}/${EXPERIMENTS.length}`;
 
   return (
     <Screen
@@ -42,7 +42,7 @@ export function ExperimentsScreen({ route, navigation }: ScreenProps<'Experiment
               accessibilityLabel={`${t('experiments.watched')} ${counterText}`}
               style={styles.counter}
             >
-              <Badge kind="tick" size={26} />
+              {!isNarrow && <Badge kind="tick" size={26} />}
               <Typography variant="label">{counterText}</Typography>
             </Pill>
           </TopBar>
@@ -79,6 +79,6 @@ export function ExperimentsScreen({ route, navigation }: ScreenProps<'Experiment
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
-  counter: { paddingLeft: SPACING.sm },
+  counter: { paddingHorizontal: SPACING.sm },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: CELL_PADDING + 1 },
 });

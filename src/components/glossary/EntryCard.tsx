@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
+import { useScreenGeometry } from '../../hooks/useScreenGeometry';
 import type { GlossaryEntry } from '../../types/content';
 import { PressableCard } from '../common/Card';
 import { Picture } from '../common/Picture';
@@ -15,6 +16,7 @@ interface EntryCardProps {
 }
 
 export function EntryCard({ entry, width, onPress }: EntryCardProps) {
+  const gridTitleVariant = useScreenGeometry().isNarrow ? 'tag' : 'label';
   const isStory = entry.kind === 'story';
   return (
     <PressableCard
@@ -27,7 +29,7 @@ export function EntryCard({ entry, width, onPress }: EntryCardProps) {
         aspectRatio={isStory ? ILLUSTRATION_ASPECT_RATIO : CROPPED_ASPECT_RATIO}
       />
       <View style={styles.text}>
-        <Typography variant={isStory ? 'title' : 'label'}>{entry.title}</Typography>
+        <Typography variant={isStory ? 'title' : gridTitleVariant}>{entry.title}</Typography>
         <Typography variant="caption" color="textMuted">
           {entry.subtitle}
         </Typography>
@@ -38,5 +40,5 @@ export function EntryCard({ entry, width, onPress }: EntryCardProps) {
 
 const styles = StyleSheet.create({
   card: { padding: 6 },
-  text: { padding: SPACING.sm, paddingBottom: SPACING.xs + 2 },
+  text: { padding: SPACING.sm, paddingRight: 0, paddingBottom: SPACING.xs + 2 },
 });

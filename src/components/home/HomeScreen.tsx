@@ -34,7 +34,7 @@ const MAX_HERO_HEIGHT = 420;
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
-  const { height, insets, contentWidth } = useScreenGeometry();
+  const { height, insets, contentWidth, isNarrow } = useScreenGeometry();
   const hasMissingPack = useHasMissingPack();
   const openTopic = useTopicOpener();
   const progressRecords = useDocument('topicProgress');
@@ -86,7 +86,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
                 size={tileHeight - TILE_LABEL_HEIGHT}
                 style={styles.tileImage}
               />
-              <Typography variant="title">{t(`home.${id}`)}</Typography>
+              <Typography variant={isNarrow ? 'label' : 'title'}>{t(`home.${id}`)}</Typography>
             </TintedTile>
           </Entrance>
         ))}

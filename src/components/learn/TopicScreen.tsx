@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../config/theme';
 import { getVideoTimeline } from '../../content/getVideoTimeline';
 import { getTopic } from '../../content/topics';
 import { applyAnimationPosition } from '../../domain/topicProgress';
@@ -32,7 +34,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>) {
       background="backgrounds/dusk"
       topBar={
         <TopBar title={topic.title}>
-          <Pill>
+          <Pill style={styles.stars}>
             <StarRow starCount={progress.stars} size={22} />
           </Pill>
         </TopBar>
@@ -46,3 +48,7 @@ export function TopicScreen({ route }: ScreenProps<'Topic'>) {
     </VideoScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  stars: { paddingHorizontal: SPACING.sm },
+});
