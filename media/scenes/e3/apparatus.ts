@@ -22,10 +22,12 @@ export const CENTIMETRE = 37;
 export const PIVOT = { x: 640, y: 480 };
 export const PENCIL = { x: PIVOT.x, y: PIVOT.y + 20 };
 export const TAPE_OFFSETS = [-118, 62];
+/** The ruler's mark that lies on the pencil. */
+export const CENTER_MARK_CM = 15;
 export const SINGLE_COIN_CM = -12;
 export const COIN = { radius: 44, thickness: 20 };
 const PENCIL_HEIGHT = 44;
-export const MAX_ANGLE = PENCIL_HEIGHT / (15 * CENTIMETRE);
+export const MAX_ANGLE = PENCIL_HEIGHT / (CENTER_MARK_CM * CENTIMETRE);
 /** The imbalance, in coins times centimetres, that holds one end on the table. */
 const TIPPING_TORQUE = 2;
 const HAND_ENTRY = { x: 320, y: -620 };
@@ -83,7 +85,7 @@ export function drawCoins(frame: Frame, count: number, placement: Transform): vo
 
 export function drawRulerShadow(frame: Frame, angle: number, opacity = 1): void {
   const { context } = frame;
-  const halfLength = 15 * CENTIMETRE;
+  const halfLength = CENTER_MARK_CM * CENTIMETRE;
   // An end that sinks meets its shadow, which stays level on the table.
   drawGroup(frame, { x: PIVOT.x + 6, y: PIVOT.y + PENCIL_HEIGHT, opacity }, () => {
     context.fillStyle = '#6B3A1E30';

@@ -55,7 +55,7 @@ const REPLAYS = [2, 3].map((count, index) => {
 
 export const RESULT: Chapter = {
   title: '결과',
-  durationSec: 6,
+  durationSec: 5.5,
   lines: [{ speaker: 'owl', text: '동전이 많을수록 받침점에 가까이 놓았어요.' }],
   sounds: REPLAYS.map(({ levelSec }) => ({ name: 'pop', atSec: levelSec })),
   draw(frame) {
@@ -147,7 +147,7 @@ export const PRINCIPLE: Chapter = {
       toSec: ratioSec,
     });
     drawLabel(frame, { text: '무게 2배', tone: 'force', x: 1030, y: 350, fromSec: ratioSec });
-    drawHeadline(frame, '무거운 쪽은 가까이', { toSec: ratioSec });
+    drawHeadline(frame, '무거운 쪽은 받침점 가까이', { toSec: ratioSec });
     drawFormula(frame, {
       terms: [{ text: '무게 2배', tone: 'force' }, '→', { text: '거리 절반', tone: 'distance' }],
       fromSec: ratioSec,

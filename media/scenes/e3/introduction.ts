@@ -95,7 +95,7 @@ function drawFourCoins(frame: Frame): void {
 
 export const MATERIALS: Chapter = {
   title: '준비물',
-  lines: [{ speaker: 'degul', text: '자, 깎지 않은 육각 연필, 동전 네 개, 테이프가 필요해요.' }],
+  lines: [{ speaker: 'degul', text: '단단한 자, 육각 연필, 동전 네 개, 테이프가 필요해요.' }],
   sounds: [0.3, 1.3, 2.3, 3.3].map(atSec => ({ name: 'pop', atSec })),
   draw(frame) {
     drawTable(frame);
@@ -108,8 +108,8 @@ export const MATERIALS: Chapter = {
           picture: () => drawPart(frame, 'ruler', { scale: 0.26, rotation: -0.55 }),
         },
         {
-          name: '육각 연필',
-          quantity: '1자루',
+          name: '안 깎은 연필',
+          quantity: '육각 1자루',
           picture: () => drawPart(frame, 'whole-pencil', { rotation: -0.55 }),
         },
         { name: '100원 동전', quantity: '4개', picture: drawFourCoins },
@@ -127,7 +127,7 @@ const HOVER_HEIGHT = 34;
 export const PREDICTION: Chapter = {
   title: '예상하기',
   lines: [
-    { speaker: 'owl', text: '한쪽에 동전 한 개가 있어요.' },
+    { speaker: 'owl', text: '동전 한 개가 12 cm 거리에 있어요.' },
     { speaker: 'owl', text: QUESTION, isPrediction: true },
   ],
   draw(frame) {
@@ -153,7 +153,7 @@ export const PREDICTION: Chapter = {
       fromSec: 0.4,
       toSec: questionSec,
     });
-    drawQuestionMark(frame, { x: coins.x - 110, y: 366, fromSec: 1.5 });
+    drawQuestionMark(frame, { x: coins.x - 110, y: 384, fromSec: 1.5 });
     drawPrediction(frame, {
       question: QUESTION,
       choices: ['받침점에\n더 가까이', '한 개와\n같은 거리에', '받침점에서\n더 멀리'],

@@ -12,6 +12,7 @@ import {
   type Point,
 } from '../../../scripts/video';
 import {
+  CENTER_MARK_CM,
   COIN,
   type CoinStack,
   drawCoins,
@@ -146,9 +147,11 @@ function drawTrialHands(frame: Frame, trial: Trial, getAngle: (timeSec: number) 
   });
 }
 
+/** Names the ruler's mark too, because it differs from the narrated distance to the pencil. */
 function drawCountLabel(frame: Frame, { count, centimetres }: CoinStack, fromSec?: number): void {
   const { x } = getRulerPoint(centimetres);
-  drawLabel(frame, { text: `${count}개`, tone: 'highlight', x, y: 340, fromSec });
+  const text = `${count}개\n눈금 ${CENTER_MARK_CM + centimetres}`;
+  drawLabel(frame, { text, tone: 'highlight', x, y: 300, fromSec });
 }
 
 const SINGLE_COIN_SEC = 2.2;

@@ -35,7 +35,7 @@ const VERDICT_SEC = 2.4;
 
 export const RESULT: Chapter = {
   title: '결과',
-  durationSec: 5.8,
+  durationSec: 5.25,
   lines: [{ speaker: 'degul', text: '길고 완만한 길에서 가장 적게 늘어났어요!' }],
   sounds: [
     { name: 'spring', atSec: 0.5 },
@@ -73,10 +73,12 @@ export const RESULT: Chapter = {
       y: lastY,
       fromSec: VERDICT_SEC,
     });
-    drawHeadline(frame, '결과: 고무줄 길이 비교');
+    drawHeadline(frame, '결과: 고무줄 길이 비교', { toSec: VERDICT_SEC });
+    drawHeadline(frame, '적게 늘어나면 힘이 덜 든 거예요', { fromSec: VERDICT_SEC });
   },
 };
 
+const CHEER_SEC = 6.8;
 const MODEL_SCALE = 0.72;
 const ARROW_LENGTH_PER_WEIGHT = 400;
 /** Both trucks move at about the same speed. `x` shifts a model along the floor. */
@@ -87,15 +89,15 @@ const MODELS = [
 
 export const PRINCIPLE: Chapter = {
   title: '원리',
-  durationSec: 9,
+  durationSec: 8.5,
   lines: [
     { speaker: 'owl', text: '빗면이 완만할수록 힘이 덜 들어요.' },
-    { speaker: 'owl', text: '대신 길이 멀어서 일의 양은 줄지 않아요.' },
+    { speaker: 'owl', text: '대신 멀리 가니까 일의 양은 줄지 않아요.' },
   ],
   sounds: [
     { name: 'roll', atSec: 1 },
     { name: 'roll', atSec: 3.8 },
-    { name: 'celebrate', atSec: 7 },
+    { name: 'celebrate', atSec: CHEER_SEC },
   ],
   draw(frame) {
     const pathSec = frame.getLineStart(1);
@@ -139,6 +141,6 @@ export const PRINCIPLE: Chapter = {
     }
     drawHeadline(frame, '완만하면 힘이 덜 들어요', { toSec: pathSec + 1.6 });
     drawHeadline(frame, '일의 양은 줄지 않아요', { fromSec: pathSec + 1.6, tone: 'work' });
-    drawConfetti(frame, 7);
+    drawConfetti(frame, CHEER_SEC);
   },
 };

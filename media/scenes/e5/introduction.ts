@@ -7,6 +7,7 @@ import {
   drawDegul,
   drawGroundShadow,
   drawGroup,
+  drawHeadline,
   drawMaterials,
   drawPrediction,
   drawQuestionMark,
@@ -148,7 +149,7 @@ const SECOND_PAGE_SEC = 4;
 
 export const MATERIALS: Chapter = {
   title: '준비물',
-  durationSec: 7.5,
+  durationSec: 7.1,
   lines: [
     { speaker: 'degul', text: '차와 골판지, 책이 필요해요.' },
     { speaker: 'degul', text: '고무줄, 자, 테이프도 챙겨요.', atSec: SECOND_PAGE_SEC },
@@ -165,21 +166,22 @@ const QUESTION = '고무줄이 가장 적게 늘어나는 길은 어디일까요
 
 export const PREDICTION: Chapter = {
   title: '예상하기',
-  lines: [{ speaker: 'owl', text: QUESTION, isPrediction: true }],
+  lines: [
+    { speaker: 'owl', text: '고무줄로 차를 끌어 올려요.' },
+    { speaker: 'owl', text: QUESTION, isPrediction: true },
+  ],
   draw(frame) {
     const { timeSec } = frame;
+    const questionSec = frame.getLineStart(1);
     drawSetting(frame, 'playroom');
     drawBooks(frame);
     drawRamp(frame, GENTLE);
     drawRamp(frame, STEEP);
     ROUTES.forEach((route, index) => {
       const growth = getProgress(timeSec, 0.8 + 1.1 * index, 1);
-      drawRouteLine(
-        frame,
-        route,
-        growth * (route === STRAIGHT ? 0.72 : 0.86),
-        route === STRAIGHT ? -30 : -10,
-      );
+      // The lines stop short of the top, where their arrowheads would overlap.
+      const [fraction, gap] = route === STRAIGHT ? [0.72, -30] : [0.86, -10];
+      drawRouteLine(frame, route, growth * fraction, gap);
     });
     drawGroup(frame, { x: STACK_TOP.x + 140, y: STACK_TOP.y }, () =>
       drawHitchedTruck(frame, 0, RELAXED_BAND_LENGTH),
@@ -191,7 +193,8 @@ export const PREDICTION: Chapter = {
       facing: 0.5,
       gesture: blendGestures(timeSec, [[1, 'think']]),
     });
-    drawQuestionMark(frame, { x: 310, y: 340, fromSec: 1.4 });
+    drawQuestionMark(frame, { x: 310, y: 340, fromSec: questionSec });
+    drawHeadline(frame, '책 위로 가는 세 가지 길', { toSec: questionSec });
     drawPrediction(frame, { question: QUESTION, choices: ROUTES.map(({ name }) => name) });
   },
 };

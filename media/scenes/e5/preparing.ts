@@ -33,21 +33,22 @@ import {
 } from './apparatus';
 
 const BOOK_TIMES = Array.from({ length: BOOK.count }, (_, index) => 0.5 + 0.5 * index);
+const STACKED_SEC = 3;
 const BANDS_SHOT_SEC = 4;
 const LINK_SEC = 5.2;
 const HITCH_SEC = 6.5;
 const TAPE_SEC = 7.3;
 const BOOKS_SHOT = { x: 860, y: 420, zoom: 1.5 };
 
-export function drawWatcher(frame: Frame, x: number, cheerSec: number): void {
+function drawWatcher(frame: Frame): void {
   drawOwl(frame, {
-    x,
+    x: 560,
     y: FLOOR_Y - 70,
     size: 210,
     facing: 0.5,
     hasWand: false,
     lookAt: STACK_TOP,
-    gesture: blendGestures(frame.timeSec, [[cheerSec, 'cheer']]),
+    gesture: blendGestures(frame.timeSec, [[STACKED_SEC, 'cheer']]),
   });
 }
 
@@ -74,7 +75,7 @@ function drawStackingShot(frame: Frame): void {
       });
     }
   });
-  drawWatcher(frame, 560, 3);
+  drawWatcher(frame);
   drawRouteLine(frame, STRAIGHT, getProgress(timeSec, 0.3, 2.3, 'linear'), -36);
   drawLabel(frame, { text: '15 cm', tone: 'distance', x: 740, y: 510, fromSec: 1.8 });
   drawStepBanner(frame, 1, '책을 쌓아요');

@@ -27,12 +27,11 @@ import {
   STEEP,
   STRAIGHT,
 } from './apparatus';
-import { drawWatcher } from './preparing';
 
 export const STRAIGHT_UP: Chapter = {
   title: '곧장 위로',
-  durationSec: 7,
-  lines: [{ speaker: 'degul', text: '곧장 천천히 들면서 고무줄 길이를 재요.' }],
+  durationSec: 6.5,
+  lines: [{ speaker: 'degul', text: '위로 천천히 들면서 고무줄 길이를 재요.' }],
   sounds: [
     { name: 'strain', atSec: 1.9 },
     { name: 'rise', atSec: 3.4 },
@@ -46,9 +45,8 @@ export const STRAIGHT_UP: Chapter = {
       ]),
     );
     drawSetting(frame, 'playroom');
-    drawWatcher(frame, 500, 5.8);
     drawBooks(frame);
-    drawGuideLine(frame, { from: STACK_TOP, to: { x: 680, y: STACK_TOP.y } });
+    drawGuideLine(frame, { from: STACK_TOP, to: { x: 710, y: STACK_TOP.y } });
     const { band } = drawPull(frame, { route: STRAIGHT, startSec: 2.8, durationSec: 3.2 });
     drawLabel(frame, {
       text: '많이 늘어나요',
@@ -58,7 +56,7 @@ export const STRAIGHT_UP: Chapter = {
       target: band,
       fromSec: 2.6,
     });
-    drawStepBanner(frame, 3, '곧장 들어요', { fromSec: 0, toSec: 2.2 });
+    drawStepBanner(frame, 3, '곧장 들어요', { fromSec: 0, toSec: 2.7 });
   },
 };
 
@@ -143,7 +141,7 @@ const STEEP_TRIAL: RampTrial = {
 
 export const STEEP_RAMP: Chapter = {
   title: '짧고 가파른 길',
-  durationSec: 8.4,
+  durationSec: 8,
   lines: [
     { speaker: 'degul', text: '30 cm 골판지를 책에 걸쳐 붙여요.' },
     { speaker: 'degul', text: '빗면과 나란히 끌면서 재요.' },
@@ -169,7 +167,7 @@ const GENTLE_TRIAL: RampTrial = {
 
 export const GENTLE_RAMP: Chapter = {
   title: '길고 완만한 길',
-  durationSec: 8.2,
+  durationSec: 7.9,
   lines: [{ speaker: 'degul', text: '60 cm 골판지로 바꿔서 똑같이 재요.' }],
   sounds: [
     { name: 'place', atSec: GENTLE_TRIAL.truckSec / 2 },

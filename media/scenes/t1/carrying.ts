@@ -22,13 +22,13 @@ const CRATE_SIZE = 104;
 const CRATE_Y = GROUND_Y - DEGUL_SIZE - CRATE_SIZE / 2 + 6;
 const START_X = 170;
 const END_X = 1130;
-const DURATION_SEC = 15.25;
+const DURATION_SEC = 16;
 
 export const CARRYING_THE_CRATE: Chapter = {
   title: '상자를 이고 걸으면',
   durationSec: DURATION_SEC,
   lines: [
-    { speaker: 'degul', text: '상자를 이고 같은 빠르기로 걸어요.' },
+    { speaker: 'degul', text: '상자를 머리에 이고 같은 빠르기로 걸어요.' },
     { speaker: 'degul', text: '받치는 힘은 위쪽인데 상자는 옆으로 가요.' },
     { speaker: 'owl', text: '높이는 그대로지요?' },
     { speaker: 'owl', text: '그래서 받치는 힘이 한 일은 0이에요.' },
@@ -40,7 +40,8 @@ export const CARRYING_THE_CRATE: Chapter = {
     { name: 'whoosh', lineIndex: 2, atSec: -0.8 },
     { name: 'bell', lineIndex: 3, atSec: 0.3 },
   ],
-  stillSec: 6.9,
+  // Before the force arrow appears, because the quiz asks for its direction.
+  stillSec: 4.4,
   draw(frame) {
     const { timeSec } = frame;
     const forceSec = frame.getLineStart(1);

@@ -43,6 +43,7 @@ export const HOMEWORK: Chapter = {
     { speaker: 'degul', text: '숙제를 하느라 한참 생각했어요.' },
     { speaker: 'degul', text: '오늘 일을 정말 많이 했죠?' },
     { speaker: 'owl', text: '과학에서 말하는 일은 뜻이 조금 달라요.', atSec: 7 },
+    { speaker: 'owl', text: '생각만 하는 건 과학에서는 일이 아니에요.' },
   ],
   sounds: [
     { name: 'pop', atSec: 0.6 },
@@ -50,11 +51,13 @@ export const HOMEWORK: Chapter = {
     { name: 'bounce', atSec: BOAST_SEC + 0.4 },
     { name: 'whoosh', atSec: OWL_ENTERS_SEC + 0.3 },
     { name: 'question', atSec: 9 },
+    { name: 'bell', lineIndex: 3, atSec: 0.2 },
   ],
   stillSec: 2,
   draw(frame) {
     const { context, timeSec } = frame;
     const owlSpeaksSec = frame.getLineStart(2);
+    const verdictSec = frame.getLineStart(3);
     applyCamera(
       frame,
       animateFields(timeSec, [
@@ -76,11 +79,12 @@ export const HOMEWORK: Chapter = {
         [BOAST_SEC + 1, 'boast'],
         [8.2, 'startle'],
         [9.4, 'think'],
+        [verdictSec + 2, 'shrug'],
       ]),
     });
     drawThought(frame);
     drawSparkles(frame, { x: 350, y: 370, atSec: BOAST_SEC + 1, radius: 190 });
-    drawQuestionMark(frame, { x: 500, y: 260, fromSec: 9 });
+    drawQuestionMark(frame, { x: 500, y: 260, fromSec: 9, toSec: verdictSec });
     drawOwl(frame, {
       ...animateFields(timeSec, [
         [OWL_ENTERS_SEC, { x: 1450, jump: 260, fly: 1 }],
@@ -95,6 +99,7 @@ export const HOMEWORK: Chapter = {
       fromSec: BOAST_SEC + 0.6,
       toSec: owlSpeaksSec + 0.6,
     });
-    drawHeadline(frame, '과학에서 말하는 일', { fromSec: owlSpeaksSec + 0.6 });
+    drawHeadline(frame, '과학에서 말하는 일', { fromSec: owlSpeaksSec + 0.6, toSec: verdictSec });
+    drawHeadline(frame, '생각만 하면 일이 아니에요', { fromSec: verdictSec, tone: 'work' });
   },
 };

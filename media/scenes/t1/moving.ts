@@ -103,7 +103,7 @@ function drawCartShot(frame: Frame): void {
   });
   drawLabel(frame, { text: '미는 힘', tone: 'force', x: handleX + 160, y: 290, fromSec: 0.7 });
   drawLabel(frame, { text: '움직인 거리', tone: 'distance', x: 170, y: 592, fromSec: 3.2 });
-  drawHeadline(frame, '방향이 같으면 일을 했어요', { fromSec: verdictSec, tone: 'work' });
+  drawHeadline(frame, '방향이 같으니 일을 했어요', { fromSec: verdictSec, tone: 'work' });
 }
 
 function drawLiftShot(frame: Frame): void {
@@ -176,7 +176,7 @@ export const MOVING_THINGS: Chapter = {
     { name: 'rise', atSec: LIFT_SEC + 0.6 },
     { name: 'correct', lineIndex: 3, atSec: 0 },
   ],
-  stillSec: 4.6,
+  stillSec: LIFT_SEC + 2,
   draw: frame =>
     drawShots(frame, [
       [0, drawCartShot],
@@ -192,7 +192,7 @@ export const SUMMARY: Chapter = {
   durationSec: 13,
   lines: [
     { speaker: 'owl', text: '힘을 주어 그 방향으로 움직이면 일을 한 거예요.' },
-    { speaker: 'owl', text: '화살표와 점선의 방향을 살펴보세요.' },
+    { speaker: 'owl', text: '화살표는 힘, 점선은 움직인 거리예요.' },
     { speaker: 'degul', text: '이번에는 나도 일을 했어요!' },
   ],
   sounds: [
@@ -228,7 +228,7 @@ export const SUMMARY: Chapter = {
     });
     const hint = { fromSec: frame.getLineStart(1), toSec: FINAL_PUSH.endSec + 0.2 };
     drawLabel(frame, { text: '힘의 방향', tone: 'force', x: handleX + 160, y: 290, ...hint });
-    drawLabel(frame, { text: '움직인 방향', tone: 'distance', x: 164, y: 592, ...hint });
+    drawLabel(frame, { text: '움직인 거리', tone: 'distance', x: 164, y: 592, ...hint });
     drawFormula(frame, {
       terms: [
         { text: '힘의 방향으로', tone: 'force' },

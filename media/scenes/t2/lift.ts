@@ -148,6 +148,10 @@ function listBlockDepartures(lift: Lift): number[] {
 
 /** Flies one block per apple and metre into `tray`: apples fill columns and metres fill rows. */
 export function drawEarnedBlocks(frame: Frame, lift: Lift, tray: Required<BlockGrid>): void {
+  if (frame.isStill) {
+    // The block count would answer the quiz questions that the still illustrates.
+    return;
+  }
   const shelfY = GROUND_Y - lift.meters * PIXELS_PER_METER;
   drawBlockTray(frame, tray);
   listBlockDepartures(lift).forEach((departSec, index) => {

@@ -58,7 +58,7 @@ export const RACE: Chapter = {
     ...listLiftSounds(SLOW),
     { name: 'zap', lineIndex: 3, atSec: 0.3 },
   ],
-  stillSec: 4.75,
+  stillSec: 5.7,
   draw(frame) {
     const equalSec = frame.getLineStart(2) + 0.4;
     const powerSec = frame.getLineStart(3) + 0.3;

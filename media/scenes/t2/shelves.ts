@@ -106,7 +106,7 @@ export const ONE_BLOCK: Chapter = {
     { speaker: 'degul', text: '사과를 선반에 올려 볼게요.' },
     { speaker: 'jjirit', text: '작은 사과 한 개를 1 m 들어 올려요.' },
     { speaker: 'jjirit', text: '드는 힘이 한 일을 블록 한 개로 나타내요.' },
-    { speaker: 'jjirit', text: '이만큼의 일이 약 1줄이에요.' },
+    { speaker: 'jjirit', text: '일의 단위를 줄이라고 불러요.' },
   ],
   sounds: [...listLiftSounds(ONE_APPLE), { name: 'pop', lineIndex: 3, atSec: 0.2 }],
   stillSec: 6.2,

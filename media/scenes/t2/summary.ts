@@ -49,10 +49,6 @@ function drawBoard(frame: Frame): void {
       BASE_Y - meters * BOARD_PIXELS_PER_METER * getProgress(frame.timeSec, startSec, RISE_SEC);
     drawDistanceLine(frame, { from: { x, y: BASE_Y }, to: { x, y: Math.min(BASE_Y, y + 6) } });
     drawApples(frame, { x, y: y - 30 }, appleCount);
-    if (frame.isStill) {
-      // The block counts would answer the quiz questions that the still illustrates.
-      continue;
-    }
     const grid = {
       x,
       y: 542,

@@ -204,7 +204,8 @@ export const SUMMARY: Chapter = {
     { name: 'correct', atSec: 5.5 },
     { name: 'celebrate', atSec: CHEER_SEC + 1.6 },
   ],
-  stillSec: 6.4,
+  // Before the blocks appear, because the quiz asks whether the work is equal.
+  stillSec: 0.7,
   draw(frame) {
     const { timeSec } = frame;
     const takeawaySec = frame.getLineStart(2);
@@ -242,7 +243,7 @@ export const SUMMARY: Chapter = {
     const titles = { y: 126, fromSec: 0.8, toSec: takeawaySec };
     drawLabel(frame, { text: '손이 한 일', x: 470, ...titles });
     drawLabel(frame, { text: '바위가 받은 일', x: 900, ...titles });
-    drawLabel(frame, { text: '=', tone: 'work', x: 685, y: 226, fromSec: 5.5, isInStill: true });
+    drawLabel(frame, { text: '=', tone: 'work', x: 685, y: 226, fromSec: 5.5 });
     drawFormula(frame, {
       terms: [
         { text: '힘이 덜 들면', tone: 'force' },

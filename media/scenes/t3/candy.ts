@@ -15,7 +15,6 @@ import {
   drawLabel,
   drawOwl,
   drawShots,
-  drawSlowMotionTag,
   drawStroke,
   type Frame,
   getProgress,
@@ -171,15 +170,15 @@ function drawCatapultShot(frame: Frame): void {
     toSec: effortSec,
   });
   drawLabel(frame, {
-    text: '끝이 빠르게!',
+    text: '긴 쪽 끝이 빨라요',
     tone: 'distance',
-    x: 500,
-    y: 290,
+    x: 550,
+    y: 310,
     fromSec: RELEASE_SEC + 0.6,
   });
   drawHeadline(frame, '받침점을 손 가까이!', { toSec: effortSec, tone: 'highlight' });
-  drawSlowMotionTag(frame, { fromSec: effortSec, toSec: RELEASE_SEC - 0.3 });
-  drawLabel(frame, { text: '느린 화면', tone: 'dark', x: 1130, y: 70, fromSec: RELEASE_SEC - 0.3 });
+  // The usual left-edge position of this tag is in the path of the cup.
+  drawLabel(frame, { text: '느린 화면', tone: 'dark', x: 1130, y: 70, fromSec: effortSec });
 }
 
 const CANNON = { x: 250, y: GROUND_Y - 30, speed: 1020, gravity: 1200 };
@@ -196,9 +195,8 @@ function drawAnglesShot(frame: Frame): void {
     [fireSec + 0.3, -elevation] as const,
   ]);
   drawPlayground(frame);
-  for (const { degrees, elevation, fireSec, color } of SHOTS.filter(
-    shot => timeSec > shot.fireSec,
-  )) {
+  const firedShots = SHOTS.filter(shot => timeSec > shot.fireSec);
+  for (const { degrees, elevation, fireSec, color } of firedShots) {
     const launch = { ...CANNON, elevation };
     const durationSec = getFlightDuration(launch, CANNON.y);
     drawFlight(frame, launch, Math.min(timeSec - fireSec, durationSec), color);

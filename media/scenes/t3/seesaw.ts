@@ -106,7 +106,7 @@ export const TIPPING: Chapter = {
     { speaker: 'degul', text: '놀이터의 시소도 지레래요!' },
     { speaker: 'degul', text: '으앗! 늘 무거운 쪽만 내려가요?' },
     { speaker: 'owl', text: '앉는 자리에 따라 달라요.' },
-    { speaker: 'owl', text: '어디로 가야 수평이 될까요?', isPrediction: true },
+    { speaker: 'owl', text: '내가 어디로 가야 수평이 될까요?', isPrediction: true },
   ],
   sounds: [
     { name: 'whoosh', atSec: 1.4 },
@@ -163,7 +163,7 @@ export const TIPPING: Chapter = {
     }
     drawHeadline(frame, '시소도 지레예요', { toSec: frame.getLineStart(2) });
     drawPrediction(frame, {
-      question: '어디로 가야 수평이 될까요?',
+      question: '부엉 박사는 어디로 가야 할까요?',
       choices: ['가운데 쪽', '바깥쪽'],
     });
   },
@@ -217,8 +217,7 @@ export const BALANCING: Chapter = {
     const load = getPoint(BALANCED_OFFSET);
     drawArrow(frame, { ...effort, angle: DIRECTIONS.down, length: 64, fromSec: effortSec });
     drawArrow(frame, {
-      x: load.x,
-      y: load.y + 20,
+      ...load,
       angle: DIRECTIONS.up,
       length: 64 * OWL_WEIGHT,
       fromSec: loadSec,
@@ -233,8 +232,15 @@ export const BALANCING: Chapter = {
       fromSec: fulcrumSec,
     });
     drawLabel(frame, { text: '힘점', tone: 'force', x: effort.x, y, fromSec: effortSec });
-    drawLabel(frame, { text: '작용점', tone: 'success', x: 850, y, fromSec: loadSec });
-    drawHeadline(frame, '무거운 쪽이 가까이!', { toSec: LEVEL_SEC });
+    drawLabel(frame, {
+      text: '작용점',
+      tone: 'success',
+      x: 850,
+      y,
+      target: load,
+      fromSec: loadSec,
+    });
+    drawHeadline(frame, '무거운 쪽이 받침점 가까이!', { toSec: LEVEL_SEC });
     drawHeadline(frame, '기울지 않으면 수평', { fromSec: LEVEL_SEC, toSec: 7, tone: 'success' });
     drawHeadline(frame, '지레의 세 점', { fromSec: 7 });
   },

@@ -3,11 +3,7 @@ import {
   blendGestures,
   type Chapter,
   CLAY_COLORS,
-  DIRECTIONS,
-  drawArrow,
   drawBlocks,
-  drawClay,
-  drawDistanceLine,
   drawDust,
   drawGroup,
   drawHeadline,
@@ -15,25 +11,19 @@ import {
   drawLabel,
   drawPanel,
   drawPill,
-  drawRope,
   drawShots,
   drawStroke,
   drawText,
   type Frame,
   getPopScale,
   getProgress,
-  listArcPoints,
-  mixValues,
 } from '../../../scripts/video';
-import { drawPulley } from './haul';
-import { type Climb, drawCart, drawClimb, STEEP_SHOT } from './ramps';
-import { drawForest, drawPart, drawTreeHouse, GROUND_Y, JAR } from './treeHouse';
+import { METHODS } from './methodModels';
+import { type Climb, drawClimb, STEEP_SHOT } from './ramps';
+import { drawForest, drawTreeHouse, JAR } from './treeHouse';
 
 const WORK_BLOCK_COUNT = 4;
-const CARD = { firstX: 196, pitch: 350, y: 388, width: 332, height: 484 };
-/** The height of the deck in a card's picture, whose origin is on its ground. */
-const MODEL_RISE = 70;
-const MODEL_SCALE = 0.6;
+const CARD = { firstX: 169, pitch: 314, y: 388, width: 302, height: 484 };
 const FRICTION_SHOT_SEC = 7.3;
 const FRICTION_CLIMB: Climb = {
   metres: 2,
@@ -41,56 +31,6 @@ const FRICTION_CLIMB: Climb = {
   durationSec: 7,
   frictionUnits: 0.5,
 };
-
-function drawLiftModel(frame: Frame, progress: number): void {
-  const y = -MODEL_RISE * progress;
-  drawDistanceLine(frame, { from: { x: 70, y: 0 }, to: { x: 70, y } });
-  drawPart(frame, 'jar', { y, scale: MODEL_SCALE });
-  drawArrow(frame, { x: 0, y: y - 50, angle: DIRECTIONS.up, length: 96, thickness: 22 });
-}
-
-function drawRampModel(frame: Frame, progress: number): void {
-  const length = 4 * MODEL_RISE;
-  const rotation = -Math.asin(MODEL_RISE / length);
-  const halfRun = Math.round((length * Math.cos(rotation)) / 2);
-  const wedge = `<path d="M${-halfRun} 0H${halfRun}v${-MODEL_RISE}Z" fill="${CLAY_COLORS.woodShade}"/>`;
-  drawClay(frame.context, `<g data-clay="matte 8">${wedge}</g>`);
-  drawGroup(frame, { x: -halfRun, rotation }, () => {
-    const x = mixValues(26, length - 30, progress);
-    drawDistanceLine(frame, { from: { x: 0, y: 12 }, to: { x: length * progress, y: 12 } });
-    drawGroup(frame, { x, scale: MODEL_SCALE }, () => drawCart(frame, x / MODEL_SCALE));
-    drawArrow(frame, { x: x + 34, y: -64, angle: DIRECTIONS.right, length: 24, thickness: 22 });
-  });
-}
-
-function drawPulleyModel(frame: Frame, progress: number): void {
-  const radius = 22;
-  const rise = MODEL_RISE * progress;
-  const movable = { x: radius, y: -86 - rise };
-  const fixed = { x: -radius, y: -186 };
-  const beamY = fixed.y - 30;
-  const end = { x: -2 * radius, y: fixed.y + 6 + 2 * rise };
-  const beam = [-70, 70].map(x => ({ x, y: beamY }));
-  drawPulley(frame, 'fixed', { ...fixed, radius, travel: -2 * rise });
-  drawPulley(frame, 'movable', { ...movable, radius, travel: rise });
-  const points = [
-    { x: 2 * radius, y: beamY },
-    ...listArcPoints(movable, radius, 0, Math.PI),
-    ...listArcPoints(fixed, radius, 0, -Math.PI),
-    end,
-  ];
-  drawRope(frame, { points, width: 7 });
-  drawStroke(frame, { points: beam, color: CLAY_COLORS.woodEdge, width: 12 });
-  drawPart(frame, 'jar', { x: radius, y: -rise, scale: MODEL_SCALE });
-  drawDistanceLine(frame, { from: { x: -96, y: fixed.y + 6 }, to: { x: -96, y: end.y } });
-  drawArrow(frame, { ...end, angle: DIRECTIONS.down, length: 48, thickness: 22 });
-}
-
-const METHODS = [
-  { name: '곧장 들기', metres: 1, drawModel: drawLiftModel },
-  { name: '움직도르래', metres: 2, drawModel: drawPulleyModel },
-  { name: '완만한 빗면', metres: 4, drawModel: drawRampModel },
-];
 
 function drawCardsShot(frame: Frame): void {
   const { timeSec } = frame;
@@ -103,19 +43,20 @@ function drawCardsShot(frame: Frame): void {
     drawGroup(frame, { x: CARD.firstX + index * CARD.pitch, y: CARD.y, scale }, () => {
       drawPanel(frame, { width: CARD.width, height: CARD.height });
       drawText(frame, { text: name, y: -202 });
-      const ground = [-144, 144].map(x => ({ x, y: 60 }));
+      const ground = [-136, 136].map(x => ({ x, y: 60 }));
       drawStroke(frame, { points: ground, color: CLAY_COLORS.green, width: 8 });
       drawGroup(frame, { y: 56 }, () => drawModel(frame, progress));
-      drawPill(frame, { text: `${JAR.weightUnits / metres}칸`, tone: 'force', x: -78, y: 114 });
-      drawPill(frame, { text: `${metres} m`, tone: 'distance', x: 72, y: 114 });
+      drawPill(frame, { text: `${JAR.weightUnits / metres}칸`, tone: 'force', x: -76, y: 112 });
+      drawPill(frame, { text: `${metres} m`, tone: 'distance', x: 70, y: 112 });
       const amounts = [['work', WORK_BLOCK_COUNT * progress]] as const;
-      drawBlocks(frame, { x: 0, y: 210, size: 60, slotCount: WORK_BLOCK_COUNT, amounts });
+      drawBlocks(frame, { x: 0, y: 198, size: 52, slotCount: WORK_BLOCK_COUNT, amounts });
     });
   });
   drawJjirit(frame, {
     x: 1180,
-    y: GROUND_Y,
-    size: 170,
+    y: 158,
+    size: 130,
+    hasShadow: false,
     facing: -0.5,
     target: { x: 900, y: 420 },
     gesture: blendGestures(timeSec, [
@@ -124,7 +65,7 @@ function drawCardsShot(frame: Frame): void {
     ]),
   });
   drawHeadline(frame, '일의 양을 비교해요', { toSec: verdictSec + 0.6 });
-  drawHeadline(frame, '일은 모두 똑같이 40 J', { fromSec: verdictSec + 0.6, tone: 'work' });
+  drawHeadline(frame, '똑같이 40 J (블록 1개는 10 J)', { fromSec: verdictSec + 0.6, tone: 'work' });
 }
 
 function drawFrictionShot(frame: Frame): void {
@@ -136,13 +77,10 @@ function drawFrictionShot(frame: Frame): void {
   for (let index = 1; index < 9; index++) {
     drawDust(frame, { x: jar.x - 20, y: jar.y + 8, atSec: startSec + 0.7 * index, radius: 50 });
   }
-  drawBlocks(frame, {
-    x: 520,
-    y: 262,
-    size: 56,
-    slotCount: blockCount,
-    amounts: [['work', blockCount * jar.climbed]],
-  });
+  if (!frame.isStill) {
+    const amounts = [['work', blockCount * jar.climbed]] as const;
+    drawBlocks(frame, { x: 520, y: 262, size: 56, slotCount: blockCount, amounts });
+  }
   drawLabel(frame, {
     text: '마찰',
     tone: 'thermal',
@@ -167,7 +105,7 @@ export const COMPARING_WORK: Chapter = {
     { speaker: 'jjirit', text: '그래서 일의 양은 모두 같아요.' },
     {
       speaker: 'owl',
-      text: '면끼리 비벼지면 마찰이 움직임을 방해해요.',
+      text: '바닥에 쓸리면 마찰이 움직임을 방해해요.',
       atSec: FRICTION_SHOT_SEC + 0.2,
     },
     { speaker: 'owl', text: '그러면 일을 조금 더 해야 해요.' },
@@ -180,7 +118,8 @@ export const COMPARING_WORK: Chapter = {
     { name: 'slide', atSec: 11.2 },
     { name: 'place', atSec: 14.5 },
   ],
-  stillSec: 6,
+  // The friction shot, because the cards would answer the quiz questions.
+  stillSec: FRICTION_SHOT_SEC + 3.6,
   draw: frame =>
     drawShots(frame, [
       [0, drawCardsShot],

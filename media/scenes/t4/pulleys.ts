@@ -32,7 +32,8 @@ export const FIXED_PULLEY: Chapter = {
     { name: 'rise', atSec: FIXED_HAUL.startSec + 1.8 },
     { name: 'bell', lineIndex: 3, atSec: 0.2 },
   ],
-  stillSec: 14.2,
+  // Before the force arrow appears, because the quiz asks for its direction and size.
+  stillSec: FIXED_HAUL.startSec - 0.1,
   draw(frame) {
     const { timeSec } = frame;
     const { startSec } = FIXED_HAUL;
@@ -84,7 +85,7 @@ export const FIXED_PULLEY: Chapter = {
   },
 };
 
-const ROPE_MEASURE_X = 490;
+const ROPE_MEASURE_X = 440;
 const MOVABLE_HAUL: Haul = { strandCount: 2, startSec: 0.9, durationSec: 8.6 };
 
 export const MOVABLE_PULLEY: Chapter = {
@@ -148,7 +149,7 @@ export const MOVABLE_PULLEY: Chapter = {
       fromSec: 0.6,
       toSec: strandSec,
     });
-    drawLabel(frame, { text: '줄은 2 m', tone: 'distance', x: 390, y: 330, fromSec: ropeSec });
+    drawLabel(frame, { text: '줄은 2 m', tone: 'distance', x: 580, y: 254, fromSec: ropeSec });
     drawLabel(frame, {
       text: '짐은 1 m',
       tone: 'distance',

@@ -141,7 +141,7 @@ function drawSteepShot(frame: Frame): void {
     fromSec: 0.4,
     toSec: 2.6,
   });
-  drawForceLabel(frame, 2, { x: jar.x - 60, y: jar.y - 210, fromSec: 2.6 });
+  drawForceLabel(frame, 2, { x: jar.x - 60, y: jar.y - 210, fromSec: 2.6, toSec: 5.2 });
   drawLabel(frame, { text: '2 m', tone: 'distance', x: 886, y: 580, fromSec: 4 });
   drawLabel(frame, {
     text: '마찰과 수레 무게는 빼고 생각해요',
@@ -188,7 +188,7 @@ export const RAMPS: Chapter = {
     { speaker: 'degul', text: '힘이 두 칸만 들어요!' },
     {
       speaker: 'degul',
-      text: '더 완만하니까 한 칸! 대신 길이 길어요.',
+      text: '덜 가파른 완만한 길은 한 칸! 대신 길어요.',
       atSec: GENTLE_SHOT_SEC + 0.4,
     },
     { speaker: 'jjirit', text: '꿀단지의 무게도, 일의 양도 그대로예요.' },
