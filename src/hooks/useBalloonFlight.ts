@@ -1,9 +1,10 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { advanceFlight, INITIAL_FLIGHT } from '../domain/balloon/flight';
-import { getFlightStatus, isSameStatus, type FlightStatus } from '../domain/balloon/status';
+import { getFlightStatus, type FlightStatus } from '../domain/balloon/status';
 import type { BalloonConfig } from '../domain/balloon/types';
+import { hasEqualFields } from '../domain/hasEqualFields';
 import { TIME_STEP_SEC } from '../domain/timeStep';
 import { useFeedback } from './useFeedback';
 import { useFixedStepLoop } from './useFixedStepLoop';
@@ -40,7 +41,7 @@ export function useBalloonFlight(config: BalloonConfig, isPaused: boolean) {
       flight.set(advanceFlight(config, flight.value, isHeating.value, stepCount));
       clockSec.set(clockSec.value + stepCount * TIME_STEP_SEC);
       const nextStatus = getFlightStatus(config, flight.value);
-      if (!isSameStatus(previousStatus, nextStatus)) {
+      if (!hasEqualFields(previousStatus, nextStatus)) {
         scheduleOnRN(handleStatusChange, previousStatus, nextStatus);
       }
     },
@@ -60,7 +61,9 @@ export function useBalloonFlight(config: BalloonConfig, isPaused: boolean) {
     setStatus(getFlightStatus(config, INITIAL_FLIGHT));
   }
 
-  return { flight, isHeating, clockSec, status, isOver, restart };
+  const motion = useMemo(() => ({ flight, isHeating, clockSec }), [flight, isHeating, clockSec]);
+  return { motion, status, isOver, restart };
 }
 
-export type BalloonFlight = ReturnType<typeof useBalloonFlight>;
+/** The values that change in every frame. The object is stable, so a memoized view can take it. */
+export type BalloonMotion = ReturnType<typeof useBalloonFlight>['motion'];

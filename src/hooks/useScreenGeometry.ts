@@ -4,6 +4,7 @@ import { SIZES, SPACING } from '../config/theme';
 
 const TABLET_SHORTEST_EDGE = 600;
 const COMPACT_HEIGHT = 700;
+const NARROW_WIDTH = 375;
 /** On Android `all` overrides the user's rotation lock. On iOS `default` omits upside-down. */
 const TABLET_ORIENTATION = Platform.OS === 'android' ? 'default' : 'all';
 
@@ -19,6 +20,7 @@ export function useScreenGeometry() {
     insets,
     isTablet,
     isCompact: height < COMPACT_HEIGHT,
+    isNarrow: width < NARROW_WIDTH,
     contentWidth: Math.floor(Math.min(SIZES.contentMaxWidth, availableWidth)),
     defaultOrientation: isTablet ? TABLET_ORIENTATION : 'portrait_up',
   } as const;

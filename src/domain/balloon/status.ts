@@ -22,8 +22,3 @@ export function getFlightStatus(config: BalloonConfig, state: FlightState): Flig
     isNearGoal: state.x > config.goal.x - NEAR_GOAL_DISTANCE,
   };
 }
-
-export function isSameStatus(first: FlightStatus, second: FlightStatus): boolean {
-  'worklet';
-  return (Object.keys(first) as (keyof FlightStatus)[]).every(key => first[key] === second[key]);
-}

@@ -22,39 +22,42 @@ const BASKET_IMAGES = {
   cheer: 'games/balloon/basket-cheer',
 } as const;
 
+export type BasketPose = keyof typeof BASKET_IMAGES;
+
 const FLAME = { offScale: 0.45, flicker: 0.14, periodSec: 0.17, responseMs: 120 };
-const SWAY = { radPerSpeed: 0.035, periodSec: 2.2 };
+const SWAY = { radPerSpeed: 0.015, periodSec: 2.2 };
 const JOLT = { amplitudeRad: 0.2, periodSec: 0.4 };
 /** Two blinks a second stay under the WCAG limit of three flashes. */
 const BLINK_PERIOD_SEC = 0.5;
 const SHADOW = { width: 1.3, height: 0.22, maxAltitude: 5 };
 
-function getPoseName({ phase, isInvulnerable }: FlightStatus): keyof typeof BASKET_IMAGES {
+export function getBasketPose({ phase, isInvulnerable }: FlightStatus): BasketPose {
   if (phase === 'landing' || phase === 'cleared') {
     return 'cheer';
   }
   return isInvulnerable || phase === 'returning' ? 'oops' : 'hello';
 }
 
-export function Balloon({ game, viewport }: BalloonPieceProps) {
-  const { flight, isHeating, clockSec } = game;
+interface BalloonProps extends BalloonPieceProps {
+  basketPose: BasketPose;
+}
+
+export function Balloon({ motion, viewport, basketPose }: BalloonProps) {
+  const { flight, isHeating, clockSec } = motion;
   const { scale } = viewport;
   const heat = useDerivedValue(() =>
     withTiming(isHeating.value ? 1 : 0, { duration: FLAME.responseMs }),
   );
 
   const balloonStyle = useAnimatedStyle(() => {
-    const { y, invulnerableSec } = flight.value;
+    const { y, velocityX, timeSec, invulnerableSec } = flight.value;
     const joltFraction = (invulnerableSec / INVULNERABILITY_SEC) ** 2;
     const joltRad = JOLT.amplitudeRad * joltFraction * getWave(invulnerableSec, JOLT.periodSec);
+    const swayRad = SWAY.radPerSpeed * velocityX * (0.5 + getWave(timeSec, SWAY.periodSec));
     return {
       opacity: getWave(invulnerableSec, BLINK_PERIOD_SEC) > 0 ? 0.4 : 1,
-      transform: [{ translateY: -y * scale }, { rotate: `${joltRad}rad` }],
+      transform: [{ translateY: -y * scale }, { rotate: `${swayRad + joltRad}rad` }],
     };
-  });
-  const basketStyle = useAnimatedStyle(() => {
-    const swing = 0.5 + getWave(clockSec.value, SWAY.periodSec);
-    return { transform: [{ rotate: `${SWAY.radPerSpeed * flight.value.velocityX * swing}rad` }] };
   });
   const flameStyle = useAnimatedStyle(() => {
     const size = interpolate(heat.value, [0, 1], [FLAME.offScale, 1]);
@@ -75,9 +78,7 @@ export function Balloon({ game, viewport }: BalloonPieceProps) {
         testID="balloon"
         style={[getBoxStyle(viewport, { x: 0, y: height / 2 }, width, height), balloonStyle]}
       >
-        <Animated.View style={[StyleSheet.absoluteFill, styles.basket, basketStyle]}>
-          <PoseImage images={BASKET_IMAGES} pose={getPoseName(game.status)} />
-        </Animated.View>
+        <PoseImage images={BASKET_IMAGES} pose={basketPose} />
         <ClayImage name="games/balloon/envelope" style={styles.fill} />
         <Animated.View style={[styles.glow, glowStyle]}>
           <ClayImage name="games/shared/glow" style={styles.fill} />
@@ -93,8 +94,6 @@ export function Balloon({ game, viewport }: BalloonPieceProps) {
 const styles = StyleSheet.create({
   fill: { position: 'absolute', width: '100%', height: '100%' },
   shadow: { borderRadius: RADII.pill, backgroundColor: BALLOON_COLORS.shadow },
-  // The ropes hang from the envelope's skirt.
-  basket: { transformOrigin: '50% 59%' },
   flame: {
     position: 'absolute',
     left: '30%',

@@ -15,13 +15,11 @@ import { CounterPill } from '../shared/CounterPill';
 import type { LevelOutcome } from '../shared/LevelResult';
 import { LevelScreen } from '../shared/LevelScreen';
 import { TipCard } from '../shared/TipCard';
-import { Balloon } from './Balloon';
+import { getBasketPose } from './Balloon';
+import { BalloonBoard } from './BalloonBoard';
 import { getBalloonViewport } from './balloonViewport';
-import { Course } from './Course';
 import { FlightBar } from './FlightBar';
 import { HeatButton } from './HeatButton';
-import { Scenery } from './Scenery';
-import { WindLayers } from './WindLayers';
 
 /** On later levels the landing tip would cover obstacles. */
 const LAST_LANDING_LESSON_INDEX = 2;
@@ -33,7 +31,7 @@ export function BalloonScreen({ route }: ScreenProps<'Balloon'>) {
   const playFeedback = useFeedback();
   const pause = useGamePause();
   const game = useBalloonFlight(config, pause.isPaused);
-  const { phase, lifeCount, isNearGoal } = game.status;
+  const { phase, lifeCount, isNearGoal, windLayerIndex } = game.status;
   const [boardSize, handleBoardLayout] = useMeasuredSize();
   const viewport = useMemo(() => boardSize && getBalloonViewport(boardSize), [boardSize]);
   const [hasFailed, setHasFailed] = useState(false);
@@ -63,14 +61,12 @@ export function BalloonScreen({ route }: ScreenProps<'Balloon'>) {
   }
 
   const isLandingTaught = levelIndex <= LAST_LANDING_LESSON_INDEX;
-  const pieceProps = viewport && { config, game, viewport };
   return (
     <LevelScreen
       game="balloon"
       levelIndex={levelIndex}
       background={`games/balloon/${config.scenery}-sky`}
       hasDarkScene={config.scenery === 'snow'}
-      layout="bleed"
       pause={pause}
       outcome={getOutcome()}
       onRetry={handleRetry}
@@ -84,21 +80,22 @@ export function BalloonScreen({ route }: ScreenProps<'Balloon'>) {
       }
       footer={
         <HeatButton
-          isHeating={game.isHeating}
+          isHeating={game.motion.isHeating}
           isDemonstrating={isDemonstrating}
           onHeatStart={handleHeatStart}
         />
       }
     >
-      <FlightBar config={config} game={game} />
+      <FlightBar config={config} motion={game.motion} windLayerIndex={windLayerIndex} />
       <View testID="balloon-board" style={styles.board} onLayout={handleBoardLayout}>
-        {pieceProps && (
-          <>
-            <Scenery {...pieceProps} />
-            <Course {...pieceProps} hasSafeRoute={hasFailed} />
-            <WindLayers {...pieceProps} />
-            <Balloon {...pieceProps} />
-          </>
+        {viewport && (
+          <BalloonBoard
+            config={config}
+            motion={game.motion}
+            viewport={viewport}
+            basketPose={getBasketPose(game.status)}
+            hasSafeRoute={hasFailed || levelIndex === 1}
+          />
         )}
         <View style={styles.tip}>
           {phase === 'ready' && <TipCard title={title} message={config.tip} />}

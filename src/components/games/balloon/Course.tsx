@@ -1,50 +1,19 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { CLAY_COLORS, COLORS, RADII } from '../../../config/theme';
 import { replayFlight } from '../../../domain/balloon/flight';
-import { getSpinRad, OBSTACLE_SHAPES } from '../../../domain/balloon/hitAreas';
-import type { BalloonObstacle } from '../../../domain/balloon/types';
-import { getPositionAt, getWave } from '../../../domain/oscillation';
 import { ClayImage } from '../../common/ClayImage';
-import { getBoxStyle, getTranslation, ORIGIN } from '../shared/viewport';
-import { OBSTACLE_IMAGES } from './obstacleImages';
+import { getBoxStyle } from '../shared/viewport';
+import { ObstacleView } from './ObstacleView';
 import type { BalloonPieceProps } from './pieceProps';
 
 /** The landing pad is at the centre of the island's picture. */
-const ISLAND_SIZE = { width: 4.6, height: 3.68 };
+export const ISLAND_SIZE = { width: 4.6, height: 3.68 };
 const GOAL_GLOW_SIZE = 5;
 const SIGNPOST_SIZE = 1.4;
 const SIGNPOST_OFFSET = 1.6;
-const FLUTTER = { amplitudeRad: 0.1, periodSec: 0.9 };
-const ROUTE_DOT = { size: 0.26, stepInterval: 24, heightAboveBasket: 0.5 };
-
-interface ObstacleViewProps extends BalloonPieceProps {
-  obstacle: BalloonObstacle;
-}
-
-function ObstacleView({ game, viewport, obstacle }: ObstacleViewProps) {
-  const { flight } = game;
-  const { size } = OBSTACLE_SHAPES[obstacle.kind];
-  const flutterRad =
-    obstacle.kind === 'bird' || obstacle.kind === 'kite' ? FLUTTER.amplitudeRad : 0;
-  const poseStyle = useAnimatedStyle(() => {
-    const { timeSec } = flight.value;
-    const rotationRad =
-      getSpinRad(obstacle.kind, timeSec) + flutterRad * getWave(timeSec, FLUTTER.periodSec);
-    return {
-      transform: [
-        ...getTranslation(viewport, getPositionAt(obstacle, timeSec)),
-        { rotate: `${rotationRad}rad` },
-      ],
-    };
-  });
-  return (
-    <Animated.View style={[getBoxStyle(viewport, ORIGIN, size), poseStyle]}>
-      <ClayImage name={OBSTACLE_IMAGES[obstacle.kind]} size={size * viewport.scale} />
-    </Animated.View>
-  );
-}
+const ROUTE_DOT = { size: 0.22, stepInterval: 18, heightAboveBasket: 0.5 };
 
 /** The path of the basket in the level's solution. */
 function SafeRoute({ config, viewport }: BalloonPieceProps) {
@@ -67,9 +36,9 @@ interface CourseProps extends BalloonPieceProps {
 }
 
 /** Everything that has a position in the level, scrolled by the balloon's progress. */
-export function Course({ hasSafeRoute, ...pieceProps }: CourseProps) {
-  const { config, game, viewport } = pieceProps;
-  const { flight } = game;
+export const Course = memo(function CourseView({ hasSafeRoute, ...pieceProps }: CourseProps) {
+  const { config, motion, viewport } = pieceProps;
+  const { flight } = motion;
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -flight.value.x * viewport.scale }],
   }));
@@ -100,7 +69,7 @@ export function Course({ hasSafeRoute, ...pieceProps }: CourseProps) {
       ))}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dot: {

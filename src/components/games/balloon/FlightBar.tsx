@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { COLORS, RADII, SHADOWS, SPACING } from '../../../config/theme';
 import { clampNumber } from '../../../domain/numbers';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
@@ -14,16 +18,24 @@ import { WindArrows } from './WindArrows';
 const MARKER_SIZE = 32;
 const TRACK_HEIGHT = 12;
 
+interface FlightBarProps extends Omit<BalloonPieceProps, 'viewport'> {
+  windLayerIndex: number;
+}
+
 /** The progress to the flag, and the wind at the balloon's height. */
-export function FlightBar({ config, game }: Omit<BalloonPieceProps, 'viewport'>) {
+export function FlightBar({ config, motion, windLayerIndex }: FlightBarProps) {
   const { t } = useTranslation();
   const { contentWidth } = useScreenGeometry();
-  const { flight } = game;
+  const { flight } = motion;
   const goalX = config.goal.x;
-  const { wind } = config.windLayers[game.status.windLayerIndex]!;
+  const { wind } = config.windLayers[windLayerIndex]!;
   const trackWidth = useSharedValue(0);
+  // Whole points change a few times a second, not in every frame.
+  const progressWidth = useDerivedValue(() =>
+    Math.round(clampNumber(flight.value.x / goalX, 0, 1) * trackWidth.value),
+  );
   const progressStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: clampNumber(flight.value.x / goalX, 0, 1) * trackWidth.value }],
+    transform: [{ translateX: progressWidth.value }],
   }));
   return (
     <View style={[styles.row, { width: contentWidth }]}>

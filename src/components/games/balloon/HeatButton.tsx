@@ -13,10 +13,13 @@ import { DemonstrationHand } from '../../feedback/DemonstrationHand';
 
 /** A finger may slide anywhere on the screen without ending the hold. */
 const MAX_FINGER_TRAVEL = 10_000;
+/** The label is already large, and a second line would shrink the sky. */
+const MAX_LABEL_FONT_SCALE = 1.1;
 const PRESS_DEPTH = 4;
 const PRESSED_SCALE = 0.96;
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
-const DEMONSTRATION_POINT = { x: 232, y: 18 };
+/** Beside the flame, so that the hand leaves the label readable. */
+const DEMONSTRATION_POINT = { x: 14, y: 34 };
 
 interface HeatButtonProps {
   isHeating: SharedValue<boolean>;
@@ -74,7 +77,11 @@ export function HeatButton({ isHeating, isDemonstrating, onHeatStart }: HeatButt
         <Gradient colors={BUTTON_FINISHES.primary.gradient} borderRadius={RADII.pill} />
         <ClayImage name="icons/flame" size={isCompact ? 42 : 54} />
         <View style={styles.labels}>
-          <Typography variant={isCompact ? 'title' : 'question'} color="textOnPrimary">
+          <Typography
+            variant={isCompact ? 'title' : 'question'}
+            color="textOnPrimary"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
             {t('balloon.heat')}
           </Typography>
           <Typography variant="caption" color="textOnPrimary">

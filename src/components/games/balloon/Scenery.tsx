@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { ImageName } from '../../../types/content';
@@ -6,7 +7,7 @@ import type { BalloonPieceProps } from './pieceProps';
 
 const TILE_WIDTH = 16;
 const NIGHT_CLOUD_OPACITY = 0.16;
-const DAY_CLOUD_OPACITY = 0.7;
+const DAY_CLOUD_OPACITY = 0.8;
 
 interface ParallaxLayerProps extends BalloonPieceProps {
   image: ImageName;
@@ -18,8 +19,8 @@ interface ParallaxLayerProps extends BalloonPieceProps {
   opacity?: number;
 }
 
-function ParallaxLayer({ game, viewport, speedFraction, opacity, ...layer }: ParallaxLayerProps) {
-  const { flight } = game;
+function ParallaxLayer({ motion, viewport, speedFraction, opacity, ...layer }: ParallaxLayerProps) {
+  const { flight } = motion;
   const { scale, origin, width } = viewport;
   const scrollStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: -((flight.value.x * speedFraction) % TILE_WIDTH) * scale }],
@@ -42,14 +43,14 @@ function ParallaxLayer({ game, viewport, speedFraction, opacity, ...layer }: Par
   );
 }
 
-export function Scenery(props: BalloonPieceProps) {
+export const Scenery = memo(function SceneryView(props: BalloonPieceProps) {
   const { scenery } = props.config;
   return (
     <>
       <ParallaxLayer
         {...props}
         image="games/balloon/clouds"
-        top={11.5}
+        top={11}
         height={6}
         speedFraction={0.1}
         opacity={scenery === 'snow' ? NIGHT_CLOUD_OPACITY : DAY_CLOUD_OPACITY}
@@ -77,7 +78,7 @@ export function Scenery(props: BalloonPieceProps) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', left: 0 },

@@ -1,89 +1,95 @@
 import range from 'lodash-es/range';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { BALLOON_COLORS } from '../../../config/arcadeColors';
 import { COLORS, RADII, SPACING } from '../../../config/theme';
 import { SKY_HEIGHT } from '../../../domain/balloon/flight';
-import { getWind, getWindLayerIndex } from '../../../domain/balloon/wind';
-import { BALLOON_CIRCLES } from '../../../domain/balloon/hitAreas';
+import { getWind } from '../../../domain/balloon/wind';
 import type { BalloonPieceProps } from './pieceProps';
 import { WindArrows } from './WindArrows';
 
-const STREAK_ALTITUDES = range(2.4, SKY_HEIGHT, 0.95);
-const STREAK_LENGTH = 1.5;
+/** In metres. The streaks' pattern repeats every `period`. */
+const STREAKS = { lowestAltitude: 2.4, rowSpacing: 0.95, length: 1.2, period: 9 };
+const STREAK_OPACITY = 0.65;
 /** Streaks at the true wind speed would stand still beside a balloon that drifts with them. */
 const STREAK_SPEED_FACTOR = 2.6;
 /** The golden ratio spreads the streaks without a visible pattern. */
 const STREAK_SPREAD = 0.618;
 
-interface WindStreakProps extends BalloonPieceProps {
-  index: number;
+interface WindLayerProps extends BalloonPieceProps {
+  layerIndex: number;
 }
 
-function WindStreak({ config, game, viewport, index }: WindStreakProps) {
-  const { flight, clockSec } = game;
+/** Returns the positions, in metres, that fill a layer `width` wide and one period to its left. */
+function getStreakPoints(bottom: number, top: number, width: number) {
+  return range(STREAKS.lowestAltitude, SKY_HEIGHT, STREAKS.rowSpacing)
+    .flatMap((y, rowIndex) => {
+      const firstX = (((rowIndex * STREAK_SPREAD) % 1) - 2) * STREAKS.period;
+      return range(firstX, width, STREAKS.period).map(x => ({ x, y }));
+    })
+    .filter(({ x, y }) => x > -STREAKS.period - STREAKS.length && y >= bottom && y < top);
+}
+
+/** All streaks of a layer move as one view. They brighten in a gust. */
+function WindLayer({ config, motion, viewport, layerIndex }: WindLayerProps) {
+  const { flight, clockSec } = motion;
   const { scale, origin, width } = viewport;
-  const altitude = STREAK_ALTITUDES[index]!;
-  const layerIndex = getWindLayerIndex(config, altitude - BALLOON_CIRCLES[0].y);
-  const meanWind = config.windLayers[layerIndex]!.wind;
-  const loopWidth = width / scale + 2 * STREAK_LENGTH;
+  const { windLayers } = config;
+  const { bottom, wind } = windLayers[layerIndex]!;
+  const top = windLayers[layerIndex + 1]?.bottom ?? SKY_HEIGHT;
 
   const driftStyle = useAnimatedStyle(() => {
-    const drift = meanWind * STREAK_SPEED_FACTOR * clockSec.value - flight.value.x;
-    const loopCount = drift / loopWidth + index * STREAK_SPREAD;
-    const fraction = loopCount - Math.floor(loopCount);
+    const { x, timeSec } = flight.value;
+    const periodCount = (wind * STREAK_SPEED_FACTOR * clockSec.value - x) / STREAKS.period;
     return {
-      opacity: 0.85 * Math.sin(Math.PI * fraction),
-      transform: [
-        { translateX: (fraction * loopWidth - STREAK_LENGTH) * scale },
-        { scaleX: getWind(config, layerIndex, flight.value.timeSec) / 2 },
-      ],
+      opacity: Math.min(1, (STREAK_OPACITY * getWind(config, layerIndex, timeSec)) / wind),
+      transform: [{ translateX: (periodCount - Math.floor(periodCount)) * STREAKS.period * scale }],
     };
   });
-  const box = { top: origin.y - altitude * scale, width: STREAK_LENGTH * scale };
+
+  const box = { top: origin.y - top * scale, height: (top - bottom) * scale };
   return (
-    <Animated.View style={[styles.streak, box, driftStyle]}>
-      <View style={styles.tail} />
-      <View style={styles.head} />
-    </Animated.View>
+    <View style={[styles.band, layerIndex === 1 && styles.tintedBand, box]}>
+      <Animated.View style={[StyleSheet.absoluteFill, driftStyle]}>
+        {getStreakPoints(bottom, top, width / scale).map(({ x, y }, index) => (
+          <View
+            key={index}
+            style={[
+              styles.streak,
+              { left: x * scale, top: (top - y) * scale, width: STREAKS.length * scale },
+            ]}
+          />
+        ))}
+      </Animated.View>
+      {windLayers.length > 1 && (
+        <View style={styles.label}>
+          <WindArrows wind={wind} />
+        </View>
+      )}
+    </View>
   );
 }
 
-/** Streaks that show the wind at each height, over a labelled band for each layer. */
-export function WindLayers(props: BalloonPieceProps) {
-  const { windLayers } = props.config;
-  const { scale, origin } = props.viewport;
-  return (
-    <>
-      {windLayers.length > 1 &&
-        windLayers.map(({ bottom, wind }, index) => {
-          const top = windLayers[index + 1]?.bottom ?? SKY_HEIGHT;
-          const box = { top: origin.y - top * scale, height: (top - bottom) * scale };
-          return (
-            <View key={bottom} style={[styles.band, index === 1 && styles.tintedBand, box]}>
-              <View style={styles.label}>
-                <WindArrows wind={wind} />
-              </View>
-            </View>
-          );
-        })}
-      {STREAK_ALTITUDES.map((altitude, index) => (
-        <WindStreak key={altitude} {...props} index={index} />
-      ))}
-    </>
-  );
-}
+export const WindLayers = memo(function WindLayersView(props: BalloonPieceProps) {
+  return props.config.windLayers.map(({ bottom }, layerIndex) => (
+    <WindLayer key={bottom} {...props} layerIndex={layerIndex} />
+  ));
+});
 
 const styles = StyleSheet.create({
-  streak: { position: 'absolute', left: 0, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  tail: { flex: 1, height: 2, borderRadius: RADII.pill, backgroundColor: COLORS.surface },
-  head: { flex: 4, height: 3.5, borderRadius: RADII.pill, backgroundColor: COLORS.surface },
+  streak: {
+    position: 'absolute',
+    height: 3.5,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+  },
   band: {
     position: 'absolute',
     left: 0,
     right: 0,
     alignItems: 'flex-start',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
   },
   tintedBand: {
     backgroundColor: BALLOON_COLORS.windBand,
@@ -92,7 +98,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1.5,
   },
   label: {
-    marginLeft: SPACING.xs,
+    margin: SPACING.xs,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.pill,

@@ -1,9 +1,10 @@
-import { SKY_HEIGHT } from '../../../domain/balloon/flight';
 import type { Size } from '../../../hooks/useMeasuredSize';
 import type { Viewport } from '../shared/viewport';
 
-/** Leaves about three seconds to see an obstacle coming. */
-const MIN_VISIBLE_WIDTH = 8.6;
+/** Shows an obstacle about two seconds ahead; `CourseMarkers` announces it earlier. */
+const MIN_VISIBLE_WIDTH = 7;
+/** Less than the sky's height, so the camera also rises with the balloon. */
+const MIN_VISIBLE_HEIGHT = 9.2;
 const BALLOON_X_FRACTION = 0.22;
 const GROUND_MARGIN = 10;
 
@@ -13,7 +14,12 @@ export function getBalloonViewport({ width, height }: Size): Viewport {
   return {
     width,
     height,
-    scale: Math.min(width / MIN_VISIBLE_WIDTH, groundY / SKY_HEIGHT),
+    scale: Math.min(width / MIN_VISIBLE_WIDTH, groundY / MIN_VISIBLE_HEIGHT),
     origin: { x: width * BALLOON_X_FRACTION, y: groundY },
   };
+}
+
+/** Returns the metres from the balloon to the right edge of the screen. */
+export function getViewDistance({ width, origin, scale }: Viewport): number {
+  return (width - origin.x) / scale;
 }

@@ -1,10 +1,10 @@
 import type { BalloonConfig } from '../../../domain/balloon/types';
-import type { BalloonFlight } from '../../../hooks/useBalloonFlight';
+import type { BalloonMotion } from '../../../hooks/useBalloonFlight';
 import type { Viewport } from '../shared/viewport';
 
 /** What every piece on the board is drawn from. */
 export interface BalloonPieceProps {
   config: BalloonConfig;
-  game: BalloonFlight;
+  motion: BalloonMotion;
   viewport: Viewport;
 }

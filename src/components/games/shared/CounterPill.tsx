@@ -8,8 +8,6 @@ import { Pill } from '../../common/Pill';
 import { Typography } from '../../common/Typography';
 
 const IMAGE_SIZE = 30;
-/** On a narrower screen the row would squeeze the title, so a number replaces it. */
-const NARROW_SCREEN_WIDTH = 375;
 
 interface CounterPillProps {
   image: ImageName;
@@ -18,12 +16,15 @@ interface CounterPillProps {
   accessibilityLabel: string;
 }
 
-/** Shows tries or lives as a row of pictures, in which the used ones are small and faded. */
+/**
+ * Shows tries or lives as a row of pictures, in which the used ones are small and faded. On a narrow
+ * screen the row would squeeze the title, so a number replaces it.
+ */
 export function CounterPill(props: CounterPillProps) {
-  const { width } = useScreenGeometry();
+  const { isNarrow } = useScreenGeometry();
   return (
     <Pill accessible role="img" accessibilityLabel={props.accessibilityLabel} style={styles.pill}>
-      {width < NARROW_SCREEN_WIDTH ? (
+      {isNarrow ? (
         <>
           <ClayImage name={props.image} size={IMAGE_SIZE - SPACING.xs} />
           <Typography variant="row">{props.remainingCount}</Typography>

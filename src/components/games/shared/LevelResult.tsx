@@ -7,10 +7,11 @@ import { getStarCount } from '../../../domain/quizScoring';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import type { LevelGame } from '../../../types/content';
+import type { ImageName, LevelGame } from '../../../types/content';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { Entrance } from '../../common/Entrance';
+import { SceneBackground } from '../../common/SceneBackground';
 import { Typography } from '../../common/Typography';
 import { Confetti } from '../../feedback/Confetti';
 import { ResultCard } from '../../feedback/ResultCard';
@@ -23,12 +24,15 @@ interface LevelResultProps {
   game: LevelGame;
   levelIndex: number;
   outcome: LevelOutcome;
+  /** Covers the board, whose own buttons and text would compete with the result. */
+  background: ImageName;
   onRetry: () => void;
   /** Further buttons, under the main one. */
   children?: ReactNode;
 }
 
-export function LevelResult({ game, levelIndex, outcome, onRetry, children }: LevelResultProps) {
+export function LevelResult(props: LevelResultProps) {
+  const { game, levelIndex, outcome, background, onRetry, children } = props;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { insets } = useScreenGeometry();
@@ -38,7 +42,11 @@ export function LevelResult({ game, levelIndex, outcome, onRetry, children }: Le
   const padding = { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.md };
 
   return (
-    <View role="dialog" aria-modal style={styles.scrim}>
+    <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
+      <Entrance effect="fade" style={StyleSheet.absoluteFill}>
+        <SceneBackground name={background} />
+        <View style={styles.scrim} />
+      </Entrance>
       <ScrollView contentContainerStyle={[styles.content, padding]}>
         <Entrance style={styles.column}>
           {outcome.isCleared ? (
@@ -95,7 +103,7 @@ export function LevelResult({ game, levelIndex, outcome, onRetry, children }: Le
 }
 
 const styles = StyleSheet.create({
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.scrim },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.scrimLight },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xl },
   column: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: SPACING.sm + 2 },
   row: { flexDirection: 'row', gap: SPACING.sm + 2 },

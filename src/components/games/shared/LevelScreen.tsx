@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { applyLevelScore } from '../../../domain/gameProgress';
 import type { GamePause } from '../../../hooks/useGamePause';
 import { useGameProgress } from '../../../hooks/useGameProgress';
+import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import type { LevelGame } from '../../../types/content';
 import { RoundButton } from '../../common/RoundButton';
 import { Screen, type ScreenLayoutProps } from '../../common/Screen';
@@ -10,7 +11,7 @@ import { TopBar } from '../../common/TopBar';
 import { LevelResult, type LevelOutcome } from './LevelResult';
 import { PauseDialog } from './PauseDialog';
 
-interface LevelScreenProps extends Omit<ScreenLayoutProps, 'topBar'> {
+interface LevelScreenProps extends Omit<ScreenLayoutProps, 'topBar' | 'layout'> {
   game: LevelGame;
   levelIndex: number;
   /** Lives, tries or a hint button, in the top bar. */
@@ -38,6 +39,7 @@ export function LevelScreen({
   ...screenProps
 }: LevelScreenProps) {
   const { t } = useTranslation();
+  const { isNarrow } = useScreenGeometry();
   const { updateProgress } = useGameProgress(game);
   const clearedScore = outcome?.isCleared ? outcome.score : null;
 
@@ -55,11 +57,11 @@ export function LevelScreen({
 
   return (
     <Screen
-      layout="fixed"
+      layout="bleed"
       {...screenProps}
       isOverlayModal={outcome !== null && !isResultHidden}
       topBar={
-        <TopBar title={t('games.level', { levelIndex })}>
+        <TopBar title={t(isNarrow ? 'games.levelShort' : 'games.level', { levelIndex })}>
           {status}
           <RoundButton
             icon="pause"
@@ -77,6 +79,7 @@ export function LevelScreen({
               game={game}
               levelIndex={levelIndex}
               outcome={outcome}
+              background={screenProps.background}
               onRetry={handleRetry}
             >
               {resultActions}
