@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { getShotPhase, WIND_UP_SEC, type ShotPhase } from '../domain/candyToss/choreography';
 import { simulateShot, TRY_COUNT } from '../domain/candyToss/shot';
@@ -26,13 +26,16 @@ interface Attempt {
 
 const NEW_ATTEMPT: Attempt = { shots: [], phase: 'finished' };
 
-/** Runs a level's clock on the UI thread. React renders only when the aim or a phase changes. */
+/** Runs a level's clock on the UI thread. React renders only when a shot's phase changes. */
 export function useCandyToss(config: TossConfig, isPaused: boolean) {
   const playFeedback = useFeedback();
-  const [aim, setAim] = useState(config.initialAim);
   const [{ shots, phase }, setAttempt] = useState(NEW_ATTEMPT);
   const clockSec = useSharedValue(0);
   const activeShot = useSharedValue<Shot | null>(null);
+  // The time since the candy left the lever. Constant between shots, so resting pieces do no work.
+  const shotSec = useDerivedValue(() =>
+    activeShot.value ? clockSec.value - activeShot.value.launchTimeSec : -WIND_UP_SEC,
+  );
 
   const lastShot = shots.at(-1);
   const isHit = lastShot?.result === 'hit';
@@ -71,12 +74,7 @@ export function useCandyToss(config: TossConfig, isPaused: boolean) {
   );
   useFixedStepLoop(advance, !isPaused && !isOver);
 
-  const changeAim = useCallback(
-    (change: Partial<Aim>) => setAim(previous => ({ ...previous, ...change })),
-    [],
-  );
-
-  function launch() {
+  function launch(aim: Aim) {
     const shot = simulateShot(config, aim, clockSec.get() + WIND_UP_SEC);
     activeShot.set(shot);
     setAttempt({ shots: [...shots, shot], phase: 'jumping' });
@@ -88,7 +86,6 @@ export function useCandyToss(config: TossConfig, isPaused: boolean) {
   }
 
   return {
-    aim,
     shots,
     phase,
     isHit,
@@ -98,7 +95,7 @@ export function useCandyToss(config: TossConfig, isPaused: boolean) {
     landedShots: phase === 'jumping' || phase === 'flying' ? shots.slice(0, -1) : shots,
     clockSec,
     activeShot,
-    changeAim,
+    shotSec,
     launch,
     restart,
   };

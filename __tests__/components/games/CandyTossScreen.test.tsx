@@ -13,6 +13,7 @@ import {
 jest.useFakeTimers();
 
 const SHOT_DURATION_MS = 3500;
+const LEVER_BOARD_Y = 400;
 const STEPS_TO_SOLUTION = 8;
 
 async function openLevel(levelIndex: number) {
@@ -76,10 +77,23 @@ test('a second press during a shot uses no further candy', async () => {
 test('a drag above the lever sets the steepest angle', async () => {
   await openLevel(1);
 
-  fireGestureHandler(getByGestureTestId('angle-drag'), [{ x: 90 }, { x: 60 }, { x: 40, y: 0 }]);
+  fireGestureHandler(getByGestureTestId('aim-drag'), [{ x: 90 }, { x: 60 }, { x: 40, y: 0 }]);
   await advanceTime(1);
 
   expect(screen.getByTestId('angle-value')).toHaveTextContent('75°');
+});
+
+test('a drag along the lever moves the fulcrum and keeps the angle', async () => {
+  await openLevel(1);
+
+  fireGestureHandler(
+    getByGestureTestId('aim-drag'),
+    [120, 130, 140, 380].map(x => ({ x, y: LEVER_BOARD_Y })),
+  );
+  await advanceTime(1);
+
+  expect(screen.getByText('Candy arm 224 cm')).toBeOnTheScreen();
+  expect(screen.getByTestId('angle-value')).toHaveTextContent('45°');
 });
 
 test('a shot stands still in the background', async () => {

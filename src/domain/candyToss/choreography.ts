@@ -16,7 +16,7 @@ const SINK_SEC = 0.15;
 /** From the press of the launch button until the candy leaves the lever. */
 export const WIND_UP_SEC = JUMP_SEC + HALF_SWING_SEC;
 
-export const JUMPER_HOME: Point = { x: LEVER_LENGTH + 0.75, y: GROUND_Y };
+export const JUMPER_HOME: Point = { x: LEVER_LENGTH + 0.65, y: GROUND_Y };
 const JUMPER_PLANK_DISTANCE = LEVER_LENGTH - 0.1;
 const JUMP_HEIGHT = 1.9;
 const RETURN_HEIGHT = 0.7;

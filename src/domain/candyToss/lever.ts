@@ -1,8 +1,10 @@
+import { clampNumber, roundToStep } from '../numbers';
 import type { Point } from '../oscillation';
+import { FULCRUM_LIMITS } from './ballistics';
 
 export const LEVER_LENGTH = 2.8;
-export const FULCRUM_HEIGHT = 0.45;
-export const PLATFORM_HEIGHT = 0.6;
+export const FULCRUM_HEIGHT = 0.6;
+export const PLATFORM_HEIGHT = 0.45;
 export const CANDY_RADIUS = 0.22;
 /** From the plank's centre line to the centre of the candy on it. */
 export const CANDY_SEAT_HEIGHT = 0.34;
@@ -13,7 +15,7 @@ export const PLATFORM_Y = PIVOT_Y - FULCRUM_HEIGHT;
 export const GROUND_Y = PLATFORM_Y - PLATFORM_HEIGHT;
 
 /** The height of the plank's centre line at an end that rests on the platform. */
-const RESTING_END_HEIGHT = 0.1;
+const RESTING_END_HEIGHT = 0.2;
 
 export function getLoadArm(fulcrumRatio: number): number {
   'worklet';
@@ -22,6 +24,19 @@ export function getLoadArm(fulcrumRatio: number): number {
 
 export function getLoadArmCm(fulcrumRatio: number): number {
   return Math.round(getLoadArm(fulcrumRatio) * 100);
+}
+
+/** True for a point on the plank, the fulcrum or the platform. */
+export function isOnLever({ x, y }: Point): boolean {
+  'worklet';
+  return x < LEVER_LENGTH && y < 0;
+}
+
+/** Returns the slider step that puts the fulcrum nearest to `x`. */
+export function getFulcrumRatioAt(x: number, maxFulcrumRatio: number): number {
+  'worklet';
+  const { min, step } = FULCRUM_LIMITS;
+  return clampNumber(roundToStep(x / LEVER_LENGTH, step), min, maxFulcrumRatio);
 }
 
 /**

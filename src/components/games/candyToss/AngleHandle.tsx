@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { BUTTON_FINISHES, CLAY_COLORS, COLORS, getEdgeShadow, RADII } from '../../../config/theme';
@@ -7,7 +8,7 @@ import { Gradient } from '../../common/Gradient';
 import { Icon } from '../../common/Icon';
 import { toBoardPoint, type Viewport } from '../shared/viewport';
 
-const HANDLE_SIZE = 42;
+const HANDLE_SIZE = 48;
 const HANDLE_DISTANCE = 2.6;
 const WEDGE_RADIUS = 1.3;
 
@@ -21,7 +22,7 @@ interface AngleHandleProps {
 }
 
 /** Only marks the direction: the whole board takes the drag. */
-export function AngleHandle({ viewport, angleDeg }: AngleHandleProps) {
+export const AngleHandle = memo(function AngleHandleView({ viewport, angleDeg }: AngleHandleProps) {
   const { x, y } = getHandlePoint(viewport, angleDeg);
   const { origin } = viewport;
   const radius = WEDGE_RADIUS * viewport.scale;
@@ -50,7 +51,7 @@ export function AngleHandle({ viewport, angleDeg }: AngleHandleProps) {
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   handle: {

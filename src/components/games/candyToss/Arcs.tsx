@@ -9,7 +9,7 @@ import {
 import { MAX_FLIGHT_SEC } from '../../../domain/candyToss/shot';
 import type { Point } from '../../../domain/oscillation';
 import { toBoardPoint, type Viewport } from '../shared/viewport';
-import type { TossPieceProps } from './pieceProps';
+import type { AimedPieceProps } from './pieceProps';
 
 const PARTIAL_PREVIEW_FRACTION = 0.45;
 const SHOT_COLORS = [CLAY_COLORS.sky, CLAY_COLORS.mint, CLAY_COLORS.yellow];
@@ -47,14 +47,15 @@ function DottedArc({ viewport, velocity, durationSec, color, ...props }: DottedA
   );
 }
 
-interface ArcsProps extends TossPieceProps {
+interface ArcsProps extends AimedPieceProps {
   hasFullPreview: boolean;
 }
 
 /** The arcs of this attempt's earlier shots, and the preview of the next one. */
-export function Arcs({ config, toss, viewport, hasFullPreview }: ArcsProps) {
-  const velocity = getLaunchVelocity(config.speedFactor, toss.aim);
+export function Arcs({ config, toss, viewport, aim, hasFullPreview }: ArcsProps) {
+  const velocity = getLaunchVelocity(config.speedFactor, aim);
   const previewSec = getFlightDuration(velocity) * (hasFullPreview ? 1 : PARTIAL_PREVIEW_FRACTION);
+  const isPreviewShown = toss.isAiming || toss.landedShots.length < toss.shots.length;
   return (
     <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
       {toss.landedShots.map((shot, index) => (
@@ -69,7 +70,7 @@ export function Arcs({ config, toss, viewport, hasFullPreview }: ArcsProps) {
           />
         </G>
       ))}
-      {toss.landedShots.length < toss.shots.length || toss.isAiming ? (
+      {isPreviewShown && (
         <DottedArc
           viewport={viewport}
           velocity={velocity}
@@ -78,7 +79,7 @@ export function Arcs({ config, toss, viewport, hasFullPreview }: ArcsProps) {
           dotSize={0.15}
           hasEndMark={hasFullPreview}
         />
-      ) : null}
+      )}
     </Svg>
   );
 }

@@ -5,19 +5,19 @@ import { getRange } from '../../../domain/candyToss/ballistics';
 import { isBlocked } from '../../../domain/candyToss/shot';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import { Tag } from '../../common/Tag';
-import type { TossPieceProps } from './pieceProps';
+import type { AimedPieceProps } from './pieceProps';
 
-interface DistanceTagsProps extends Omit<TossPieceProps, 'viewport'> {
+interface DistanceTagsProps extends Omit<AimedPieceProps, 'viewport'> {
   hasFullPreview: boolean;
 }
 
 /** Compares the pouch's distance with the computed range, or else with the last shot's. */
-export function DistanceTags({ config, toss, hasFullPreview }: DistanceTagsProps) {
+export function DistanceTags({ config, toss, aim, hasFullPreview }: DistanceTagsProps) {
   const { t } = useTranslation();
   const { contentWidth } = useScreenGeometry();
   const lastShot = toss.landedShots.at(-1);
   const landedAim = lastShot && !isBlocked(lastShot) ? lastShot.aim : null;
-  const shownAim = hasFullPreview ? toss.aim : landedAim;
+  const shownAim = hasFullPreview ? aim : landedAim;
   return (
     <View style={[styles.row, { width: contentWidth }]}>
       <Tag

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../config/theme';
-import { FULCRUM_LIMITS, getArmRatio } from '../../../domain/candyToss/ballistics';
+import { getArmRatio } from '../../../domain/candyToss/ballistics';
 import { ProgressBar } from '../../common/ProgressBar';
 import { Typography } from '../../common/Typography';
 
 interface EffortGaugeProps {
   fulcrumRatio: number;
   /** The fulcrum ratio at which the gauge is full. */
-  maxFulcrumRatio?: number;
+  maxFulcrumRatio: number;
 }
 
 export function EffortGauge({ fulcrumRatio, maxFulcrumRatio }: EffortGaugeProps) {
@@ -20,7 +20,7 @@ export function EffortGauge({ fulcrumRatio, maxFulcrumRatio }: EffortGaugeProps)
         {t('candyToss.effort')}
       </Typography>
       <ProgressBar
-        fraction={effort / getArmRatio(maxFulcrumRatio ?? FULCRUM_LIMITS.max)}
+        fraction={effort / getArmRatio(maxFulcrumRatio)}
         color="red"
         accessibilityLabel={t('candyToss.effortValue', { ratio: effort.toFixed(1) })}
         style={styles.bar}

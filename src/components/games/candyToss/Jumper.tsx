@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import {
@@ -11,7 +12,7 @@ import { getBoxStyle, getTranslation } from '../shared/viewport';
 import { GroundShadow } from './GroundShadow';
 import type { TossPieceProps } from './pieceProps';
 
-const JUMPER_SIZE = 1.6;
+const JUMPER_SIZE = 2.15;
 /** The height of the picture's centre above the feet. */
 const CENTER_HEIGHT = 0.45 * JUMPER_SIZE;
 
@@ -33,12 +34,12 @@ function getPoseName({ phase, isHit, shots }: CandyToss): keyof typeof POSE_IMAG
 }
 
 /** 데굴이, who waits beside the lever and jumps onto its raised end. */
-export function Jumper({ toss, viewport }: TossPieceProps) {
-  const { activeShot, clockSec } = toss;
+export const Jumper = memo(function JumperView({ toss, viewport }: TossPieceProps) {
+  const { activeShot, clockSec, shotSec } = toss;
   const poseStyle = useAnimatedStyle(() => {
     const shot = activeShot.value;
     const pose = shot
-      ? getJumperPose(shot.aim.fulcrumRatio, clockSec.value - shot.launchTimeSec)
+      ? getJumperPose(shot.aim.fulcrumRatio, shotSec.value)
       : getIdleJumperPose(clockSec.value);
     return {
       transform: [
@@ -51,13 +52,13 @@ export function Jumper({ toss, viewport }: TossPieceProps) {
   const box = getBoxStyle(viewport, { x: 0, y: CENTER_HEIGHT }, JUMPER_SIZE);
   return (
     <>
-      {toss.isAiming && <GroundShadow viewport={viewport} x={JUMPER_HOME.x} width={0.8} />}
+      {toss.isAiming && <GroundShadow viewport={viewport} x={JUMPER_HOME.x} width={1.1} />}
       <Animated.View style={[box, styles.jumper, poseStyle]}>
         <PoseImage images={POSE_IMAGES} pose={getPoseName(toss)} />
       </Animated.View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   jumper: { transformOrigin: 'bottom' },

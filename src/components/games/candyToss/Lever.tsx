@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { CLAY_COLORS, RADII } from '../../../config/theme';
 import { getSwing } from '../../../domain/candyToss/choreography';
 import {
@@ -14,36 +15,32 @@ import {
 import { ClayImage } from '../../common/ClayImage';
 import { getBoxStyle } from '../shared/viewport';
 import { GroundShadow } from './GroundShadow';
-import type { TossPieceProps } from './pieceProps';
+import type { LeverPieceProps } from './pieceProps';
 
 const PLATFORM_WIDTH = LEVER_LENGTH + 0.5;
 /** The plank extends a little beyond the two points on which the forces act. */
 const PLANK_OVERHANG = 0.2;
-const PLANK_THICKNESS = 0.28;
-const FULCRUM_PICTURE_SIZE = 0.72;
+const PLANK_THICKNESS = 0.36;
+const FULCRUM_PICTURE_SIZE = 0.9;
 
-export function Lever({ toss, viewport }: TossPieceProps) {
-  const { activeShot, clockSec } = toss;
-  const { fulcrumRatio } = toss.aim;
+export const Lever = memo(function LeverView({ toss, viewport, fulcrumRatio }: LeverPieceProps) {
+  const { shotSec } = toss;
   const { scale } = viewport;
   const centerX = LEVER_LENGTH / 2;
   const loadArm = getLoadArm(fulcrumRatio);
   const pivotOffset = (loadArm - centerX) * scale;
 
-  const tiltStyle = useAnimatedStyle(() => {
-    const shot = activeShot.value;
-    const swing = shot ? getSwing(clockSec.value - shot.launchTimeSec) : -1;
-    return {
-      transform: [
-        { translateX: pivotOffset },
-        { rotate: `${-getTiltRad(fulcrumRatio, swing)}rad` },
-        { translateX: -pivotOffset },
-      ],
-    };
-  });
+  const tiltRad = useDerivedValue(() => getTiltRad(fulcrumRatio, getSwing(shotSec.value)));
+  const tiltStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: pivotOffset },
+      { rotate: `${-tiltRad.value}rad` },
+      { translateX: -pivotOffset },
+    ],
+  }));
 
   const platformCenter = { x: centerX, y: PLATFORM_Y - PLATFORM_HEIGHT / 2 };
-  const fulcrumCenter = { x: loadArm, y: PLATFORM_Y + FULCRUM_HEIGHT * 0.6 };
+  const fulcrumCenter = { x: loadArm, y: PLATFORM_Y + FULCRUM_HEIGHT * 0.62 };
   const plankBox = getBoxStyle(
     viewport,
     { x: centerX, y: PIVOT_Y },
@@ -75,7 +72,7 @@ export function Lever({ toss, viewport }: TossPieceProps) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plank: { flexDirection: 'row', alignItems: 'center' },

@@ -1,4 +1,5 @@
 import range from 'lodash-es/range';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   interpolate,
@@ -8,7 +9,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { getLandedSec, getPouchBounce } from '../../../domain/candyToss/choreography';
 import { getPouchX } from '../../../domain/candyToss/shot';
-import { getWave } from '../../../domain/oscillation';
 import { ClayImage } from '../../common/ClayImage';
 import { getBoxStyle, getTranslation, ORIGIN, type Viewport } from '../shared/viewport';
 import { GroundShadow } from './GroundShadow';
@@ -18,12 +18,13 @@ import type { TossPieceProps } from './pieceProps';
 const MOUTH_WIDTH_FRACTION = 0.64;
 const MOUTH_OFFSET_FRACTION = 0.3;
 const GLOW_SIZE = 2.6;
+const IDLE_GLOW_OPACITY = 0.65;
 const MISS_SHAKE_RAD = 0.6;
 const BURST = { starCount: 7, starSize: 0.6, radius: 2.2, durationSec: 0.9 };
 
 interface BurstStarProps {
   index: number;
-  /** The time since a candy fell in; negative otherwise. */
+  /** The time since a candy fell in; 0 otherwise. */
   caughtSec: SharedValue<number>;
   viewport: Viewport;
 }
@@ -46,22 +47,22 @@ function BurstStar({ index, caughtSec, viewport }: BurstStarProps) {
 }
 
 /** Its mouth is as wide as the range that hits. It bounces at a hit and shakes at a miss. */
-export function Pouch({ config, toss, viewport }: TossPieceProps) {
-  const { activeShot, clockSec } = toss;
+export const Pouch = memo(function PouchView({ config, toss, viewport }: TossPieceProps) {
+  const { activeShot, clockSec, shotSec } = toss;
   const size = config.pouch.width / MOUTH_WIDTH_FRACTION;
 
-  const landedSec = useDerivedValue(() => {
-    const shot = activeShot.value;
-    return shot ? getLandedSec(shot, clockSec.value - shot.launchTimeSec) : -1;
-  });
-  const caughtSec = useDerivedValue(() =>
-    activeShot.value?.result === 'hit' ? landedSec.value : -1,
+  const landedSec = useDerivedValue(() =>
+    activeShot.value ? Math.max(0, getLandedSec(activeShot.value, shotSec.value)) : 0,
   );
+  const caughtSec = useDerivedValue(() =>
+    activeShot.value?.result === 'hit' ? landedSec.value : 0,
+  );
+  const pouchX = useDerivedValue(() => getPouchX(config, clockSec.value));
   const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: getPouchX(config, clockSec.value) * viewport.scale }],
+    transform: [{ translateX: pouchX.value * viewport.scale }],
   }));
   const glowStyle = useAnimatedStyle(() => ({
-    opacity: caughtSec.value >= 0 ? 1 : 0.55 + 0.2 * getWave(clockSec.value, 2),
+    opacity: caughtSec.value > 0 ? 1 : IDLE_GLOW_OPACITY,
   }));
   const reactionStyle = useAnimatedStyle(() => {
     const gulp = getPouchBounce(caughtSec.value);
@@ -90,7 +91,7 @@ export function Pouch({ config, toss, viewport }: TossPieceProps) {
       ))}
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pouch: { transformOrigin: 'bottom' },

@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { ANGLE_LIMITS_DEG, getAngleTowards } from '../../../domain/candyToss/ballistics';
-import type { Point } from '../../../domain/oscillation';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { ANGLE_LIMITS_DEG } from '../../../domain/candyToss/ballistics';
+import type { Aim } from '../../../domain/candyToss/types';
 import { DemonstrationHand } from '../../feedback/DemonstrationHand';
-import { toGamePoint } from '../shared/viewport';
 import { AngleHandle, getHandlePoint } from './AngleHandle';
 import { Arcs } from './Arcs';
 import { CakeGround } from './CakeGround';
@@ -13,38 +10,25 @@ import { Candy } from './Candy';
 import { DistanceTags } from './DistanceTags';
 import { Jumper } from './Jumper';
 import { Lever } from './Lever';
-import type { TossPieceProps } from './pieceProps';
+import type { AimedPieceProps } from './pieceProps';
 import { Pouch } from './Pouch';
 import { TossObstacleView } from './TossObstacleView';
+import { useAimGesture } from './useAimGesture';
 
-interface TossBoardProps extends TossPieceProps {
+interface TossBoardProps extends AimedPieceProps {
   hasFullPreview: boolean;
   isDemonstrating: boolean;
-  onAngleChange: (angleDeg: number) => void;
+  onAimChange: (change: Partial<Aim>) => void;
 }
 
 export function TossBoard(props: TossBoardProps) {
-  const { hasFullPreview, isDemonstrating, onAngleChange, ...pieceProps } = props;
+  const { aim, hasFullPreview, isDemonstrating, onAimChange, ...pieceProps } = props;
   const { config, toss, viewport } = pieceProps;
-  const canDrag = toss.isAiming && config.lockedControl !== 'angleDeg';
-  const draggedAngleDeg = useSharedValue<number | null>(null);
-
-  const dragAngle = (touch: Point) => {
-    'worklet';
-    const angleDeg = getAngleTowards(toGamePoint(viewport, touch));
-    if (angleDeg !== draggedAngleDeg.value) {
-      draggedAngleDeg.set(angleDeg);
-      scheduleOnRN(onAngleChange, angleDeg);
-    }
-  };
-  const pan = Gesture.Pan()
-    .withTestId('angle-drag')
-    .enabled(canDrag)
-    .onBegin(() => draggedAngleDeg.set(null))
-    .onUpdate(dragAngle);
+  const aimGesture = useAimGesture(pieceProps, onAimChange);
+  const hasAngleHandle = toss.isAiming && config.lockedControl !== 'angleDeg';
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={aimGesture}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
         <View style={styles.pieces}>
           <CakeGround viewport={viewport} />
@@ -56,16 +40,16 @@ export function TossBoard(props: TossBoardProps) {
               viewport={viewport}
             />
           ))}
-          <Lever {...pieceProps} />
+          <Lever {...pieceProps} fulcrumRatio={aim.fulcrumRatio} />
           <Pouch {...pieceProps} />
-          <Arcs {...pieceProps} hasFullPreview={hasFullPreview} />
-          {canDrag && <AngleHandle viewport={viewport} angleDeg={toss.aim.angleDeg} />}
           <Jumper {...pieceProps} />
-          <Candy {...pieceProps} />
-          <DistanceTags config={config} toss={toss} hasFullPreview={hasFullPreview} />
+          <Arcs {...pieceProps} aim={aim} hasFullPreview={hasFullPreview} />
+          {hasAngleHandle && <AngleHandle viewport={viewport} angleDeg={aim.angleDeg} />}
+          <Candy {...pieceProps} fulcrumRatio={aim.fulcrumRatio} />
+          <DistanceTags config={config} toss={toss} aim={aim} hasFullPreview={hasFullPreview} />
           {isDemonstrating && (
             <DemonstrationHand
-              from={getHandlePoint(viewport, toss.aim.angleDeg)}
+              from={getHandlePoint(viewport, aim.angleDeg)}
               to={getHandlePoint(viewport, ANGLE_LIMITS_DEG.max)}
             />
           )}

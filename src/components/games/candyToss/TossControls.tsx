@@ -1,77 +1,66 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../../../config/theme';
+import { SPACING } from '../../../config/theme';
 import { FULCRUM_LIMITS } from '../../../domain/candyToss/ballistics';
-import { getLoadArmCm } from '../../../domain/candyToss/lever';
-import type { Aim } from '../../../domain/candyToss/types';
+import type { Aim, TossConfig } from '../../../domain/candyToss/types';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
-import { StepSlider } from '../../common/StepSlider';
 import { Typography } from '../../common/Typography';
-import { DemonstrationHand } from '../../feedback/DemonstrationHand';
 import { AngleStepper } from './AngleStepper';
-import { EffortGauge } from './EffortGauge';
-import type { TossPieceProps } from './pieceProps';
+import { FulcrumControl } from './FulcrumControl';
 
-const DEMONSTRATION_DRAG = {
-  from: { x: 0, y: SIZES.touchTarget / 2 },
-  to: { x: SIZES.touchTarget, y: SIZES.touchTarget / 2 },
-};
+const MAX_WIDE_CARD_WIDTH = 980;
 
-interface TossControlsProps extends Omit<TossPieceProps, 'viewport'> {
+interface TossControlsProps {
+  config: TossConfig;
+  aim: Aim;
+  isAiming: boolean;
   isDemonstrating: boolean;
   onAimChange: (change: Partial<Aim>) => void;
   onLaunch: () => void;
 }
 
+/** In landscape its two halves lie side by side, which leaves the board more height. */
 export function TossControls(props: TossControlsProps) {
-  const { config, toss, isDemonstrating, onAimChange, onLaunch } = props;
+  const { config, aim, isAiming, onAimChange } = props;
   const { t } = useTranslation();
-  const { isCompact } = useScreenGeometry();
-  const { fulcrumRatio, angleDeg } = toss.aim;
-  const loadArmText = t('candyToss.loadArm', { lengthCm: getLoadArmCm(fulcrumRatio) });
+  const { width, height, insets, contentWidth, isCompact } = useScreenGeometry();
+  const isLandscape = width > height;
+  const placement = {
+    width: isLandscape ? Math.min(MAX_WIDE_CARD_WIDTH, width - 2 * SPACING.lg) : contentWidth,
+    marginBottom: Math.max(insets.bottom, SPACING.md),
+  };
   return (
-    <Card style={[styles.card, isCompact && styles.compactCard]}>
-      <View style={styles.row}>
-        <Typography variant={isCompact ? 'tag' : 'label'} color="distance" style={styles.loadArm}>
-          {loadArmText}
-        </Typography>
-        <EffortGauge fulcrumRatio={fulcrumRatio} maxFulcrumRatio={config.maxFulcrumRatio} />
-      </View>
-      <View style={styles.sliderRow}>
-        <StepSlider
-          {...FULCRUM_LIMITS}
-          max={config.maxFulcrumRatio ?? FULCRUM_LIMITS.max}
-          value={fulcrumRatio}
-          valueText={loadArmText}
-          disabled={!toss.isAiming || config.lockedControl === 'fulcrumRatio'}
-          accessibilityLabel={t('candyToss.fulcrum')}
-          testID="fulcrum-slider"
-          onChange={value => onAimChange({ fulcrumRatio: value })}
+    <Card
+      style={[styles.card, isCompact && styles.compactCard, isLandscape && styles.row, placement]}
+    >
+      <View style={[styles.fulcrumHalf, isLandscape && styles.half]}>
+        <FulcrumControl
+          fulcrumRatio={aim.fulcrumRatio}
+          maxFulcrumRatio={config.maxFulcrumRatio ?? FULCRUM_LIMITS.max}
+          disabled={!isAiming || config.lockedControl === 'fulcrumRatio'}
+          isDemonstrating={props.isDemonstrating}
+          onAimChange={onAimChange}
         />
-        {isDemonstrating && (
-          <View style={styles.sliderCenter}>
-            <DemonstrationHand {...DEMONSTRATION_DRAG} />
-          </View>
+        {!isCompact && (
+          <Typography variant="caption" color="textMuted" isCentered>
+            {t('candyToss.explanation')}
+          </Typography>
         )}
       </View>
-      {!isCompact && (
-        <Typography variant="caption" color="textMuted" isCentered>
-          {t('candyToss.explanation')}
-        </Typography>
-      )}
-      <View style={styles.row}>
+      <View style={[styles.row, isLandscape && styles.half]}>
         <AngleStepper
-          angleDeg={angleDeg}
-          disabled={!toss.isAiming || config.lockedControl === 'angleDeg'}
-          onChange={value => onAimChange({ angleDeg: value })}
+          angleDeg={aim.angleDeg}
+          disabled={!isAiming || config.lockedControl === 'angleDeg'}
+          onAimChange={onAimChange}
         />
         <Button
           label={t(isCompact ? 'candyToss.launchShort' : 'candyToss.launch')}
           sound="spring"
-          disabled={!toss.isAiming}
-          onPress={onLaunch}
+          isSmall={isCompact}
+          disabled={!isAiming}
+          onPress={props.onLaunch}
           style={styles.launchButton}
         />
       </View>
@@ -80,12 +69,10 @@ export function TossControls(props: TossControlsProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: SPACING.xs, gap: SPACING.sm, padding: SPACING.md + 2 },
-  compactCard: { gap: SPACING.xs + 2, padding: SPACING.sm + 2 },
+  card: { alignSelf: 'center', marginTop: SPACING.sm, gap: SPACING.sm, padding: SPACING.md + 2 },
+  compactCard: { marginTop: SPACING.xs, gap: SPACING.xs + 2, padding: SPACING.sm + 2 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm + 2 },
-  loadArm: { width: '50%' },
-  // Lifts the demonstration hand above the rows that follow.
-  sliderRow: { zIndex: 1 },
-  sliderCenter: { position: 'absolute', left: '50%', top: 0 },
+  fulcrumHalf: { zIndex: 1, gap: SPACING.xs + 2 },
+  half: { flex: 1, paddingHorizontal: SPACING.sm },
   launchButton: { flex: 1, paddingHorizontal: SPACING.xs },
 });

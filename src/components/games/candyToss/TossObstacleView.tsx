@@ -1,5 +1,10 @@
 import range from 'lodash-es/range';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { memo } from 'react';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import type { TossObstacle } from '../../../domain/candyToss/types';
 import { getPositionAt } from '../../../domain/oscillation';
 import { ClayImage } from '../../common/ClayImage';
@@ -19,9 +24,16 @@ interface TossObstacleViewProps {
   viewport: Viewport;
 }
 
-export function TossObstacleView({ obstacle, clockSec, viewport }: TossObstacleViewProps) {
+export const TossObstacleView = memo(function TossObstaclePiece({
+  obstacle,
+  clockSec,
+  viewport,
+}: TossObstacleViewProps) {
+  const isMoving = obstacle.motion !== undefined;
+  // Constant for a fixed obstacle, so that its view is not updated.
+  const timeSec = useDerivedValue(() => (isMoving ? clockSec.value : 0));
   const positionStyle = useAnimatedStyle(() => ({
-    transform: getTranslation(viewport, getPositionAt(obstacle, clockSec.value)),
+    transform: getTranslation(viewport, getPositionAt(obstacle, timeSec.value)),
   }));
   const box = getBoxStyle(viewport, ORIGIN, obstacle.width, obstacle.height);
   const isTower = obstacle.kind === 'tower';
@@ -41,4 +53,4 @@ export function TossObstacleView({ obstacle, clockSec, viewport }: TossObstacleV
       </Animated.View>
     </>
   );
-}
+});
