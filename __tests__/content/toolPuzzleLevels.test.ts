@@ -6,8 +6,10 @@ import {
   BOARD_THEMES,
   OBSTACLE_KINDS,
   TOOL_KINDS,
+  type Direction,
   type Placement,
   type PuzzleConfig,
+  type ToolKind,
 } from '../../src/domain/toolPuzzle/types';
 import { getFinalFrame, simulateRun } from '../../test/toolPuzzleRuns';
 
@@ -53,6 +55,18 @@ test('ends with a chain of four and a decoy card', () => {
   const { solution, cards } = CONFIGS[CONFIGS.length - 1]!;
 
   expect([solution.length, cards.length]).toEqual([4, 5]);
+});
+
+// prettier-ignore
+test.each<[number, [ToolKind, number, Direction][]]>([
+  [19, [['ramp', 1, 1], ['lever', 3, -1]]],
+  [20, [['spring', 4, -1], ['lever', 2, 1], ['spring', 1, -1]]],
+  [23, [['lever', 4, 1], ['spring', 3, -1], ['fan', 2, -1]]],
+  [24, [['lever', 4, 1], ['pulley', 3, -1], ['spring', 2, 1]]],
+])('level %i blocks a chain that is shorter than its target', (levelIndex, chain) => {
+  const placements = chain.map(([tool, slotIndex, direction]) => ({ tool, slotIndex, direction }));
+
+  expect(ringsBell(CONFIGS[levelIndex - 1]!, placements)).toBe(false);
 });
 
 describe.each(TOOL_PUZZLE_LEVELS)('level $index', ({ config }) => {

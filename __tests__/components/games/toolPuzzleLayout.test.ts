@@ -31,6 +31,16 @@ test('stacks the rows inside the stage without overlap', () => {
   expect(edges).toEqual([...edges].sort((a, b) => a - b));
 });
 
+test('puts the controls beside the board in landscape', () => {
+  const { board, tray } = getStageLayout(
+    getToolPuzzleLevel(24).config,
+    { width: 1148, height: 700 },
+    { isCompact: false, isReplaying: false },
+  );
+
+  expect(tray.left).toBeGreaterThan(board.left + board.width);
+});
+
 test('accepts a drop just outside a slot', () => {
   const slot = LAYOUT.slots[0]!;
 

@@ -7,7 +7,7 @@ export const GRAVITY_M_PER_SEC2 = 9.8;
 export const BOARD = { width: 6, height: 7 } as const;
 export const SLOT_SIZE_M = 1.2;
 export const BALL = { radius: 0.24, massKg: 1 } as const;
-export const BELL_RADIUS_M = 0.36;
+export const BELL_RADIUS_M = 0.42;
 
 export const RAMP = { halfWidth: 0.6, top: 0.15, bottom: -0.5 } as const;
 

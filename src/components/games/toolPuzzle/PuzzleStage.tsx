@@ -16,6 +16,9 @@ import { SlotTarget } from './SlotTarget';
 import { getRectangleCentre, type StageLayout } from './stageLayout';
 import { useCardDrag } from './useCardDrag';
 
+/** The demonstration hand takes the card near a corner, which leaves its name readable. */
+const GRIP_FRACTION = { x: 0.82, y: 0.2 };
+
 interface PuzzleStageProps {
   /** Null when the screen has no room for it. */
   title: string | null;
@@ -40,6 +43,7 @@ export function PuzzleStage({
   const drag = useCardDrag(layout.slots, onAction);
   const isBuilding = phase === 'building';
   const hint = isBuilding ? getHint(config, placements, hintCount) : null;
+  const firstCard = layout.cards[0]!.rectangle;
   const heldTool = drag.card?.tool ?? selectedTool;
 
   function getSpeechText(): string {
@@ -98,7 +102,10 @@ export function PuzzleStage({
       {drag.card && <FloatingCard tool={drag.card.tool} position={drag.position} />}
       {isDemonstrating && !drag.card && (
         <DemonstrationHand
-          from={getRectangleCentre(layout.cards[0]!.rectangle)}
+          from={{
+            x: firstCard.left + firstCard.width * GRIP_FRACTION.x,
+            y: firstCard.top + firstCard.height * GRIP_FRACTION.y,
+          }}
           to={getRectangleCentre(layout.slots[0]!)}
         />
       )}

@@ -46,7 +46,7 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
   const { t } = useTranslation();
   const playFeedback = useFeedback();
   const pause = useGamePause();
-  const { isCompact } = useScreenGeometry();
+  const { isCompact, insets } = useScreenGeometry();
   const [stageSize, handleStageLayout] = useMeasuredSize();
   const [session, dispatch] = useReducer(reduceSession, config, createSession);
   const pose = usePuzzleRun(session, pause.isPaused, run => dispatch({ type: 'finish', run }));
@@ -132,7 +132,11 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
         )
       }
     >
-      <View testID="puzzle-stage" onLayout={handleStageLayout} style={styles.stage}>
+      <View
+        testID="puzzle-stage"
+        onLayout={handleStageLayout}
+        style={[styles.stage, { marginBottom: Math.max(insets.bottom, SPACING.md) }]}
+      >
         {stageSize && (
           <PuzzleStage
             title={isCompact ? null : title}
@@ -149,6 +153,6 @@ export function ToolPuzzleScreen({ route }: ScreenProps<'ToolPuzzle'>) {
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, marginTop: SPACING.xs, marginHorizontal: SPACING.lg },
   target: { gap: 2, paddingHorizontal: SPACING.xs + 2 },
 });

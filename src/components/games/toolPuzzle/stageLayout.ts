@@ -10,6 +10,8 @@ import type { Size } from '../../../hooks/useMeasuredSize';
 
 const COMPACT_METRICS = { gap: 5, frame: 5, speech: 44, tray: 62, buttons: 52, replay: 198 };
 const REGULAR_METRICS = { gap: 10, frame: 9, speech: 72, tray: 104, buttons: 64, replay: 204 };
+/** In landscape the speech and the controls form a column beside the board. */
+const SIDE_COLUMN = { width: 400, gap: 28, minStageWidth: 800 };
 const MAX_CARD_WIDTH = 84;
 const CARD_GAP = 5;
 /** A card dropped this far from a slot's centre, in slot sizes, still lands in it. */
@@ -64,6 +66,47 @@ function getCardLayouts({ cards }: PuzzleConfig, tray: Rectangle): StageLayout['
   }));
 }
 
+type Metrics = typeof REGULAR_METRICS;
+
+/** The free area for the board, and the column whose top and bottom hold the speech and the controls. */
+interface StageAreas {
+  boardArea: Rectangle;
+  column: Rectangle;
+}
+
+function getStackedAreas(
+  stage: Size,
+  { gap, speech }: Metrics,
+  controlsHeight: number,
+): StageAreas {
+  const width = Math.min(stage.width, SIZES.contentMaxWidth);
+  const column = { left: (stage.width - width) / 2, top: 0, width, height: stage.height };
+  const height = stage.height - speech - controlsHeight - 2 * gap;
+  return { boardArea: { ...column, top: speech + gap, height }, column };
+}
+
+function getSideBySideAreas(
+  stage: Size,
+  { gap, speech }: Metrics,
+  controlsHeight: number,
+): StageAreas {
+  const boardWidth = Math.min(
+    (stage.height * BOARD.width) / BOARD.height,
+    stage.width - SIDE_COLUMN.width - SIDE_COLUMN.gap,
+  );
+  const left = (stage.width - boardWidth - SIDE_COLUMN.gap - SIDE_COLUMN.width) / 2;
+  const columnHeight = speech + gap + controlsHeight;
+  return {
+    boardArea: { left, top: gap, width: boardWidth, height: stage.height - gap },
+    column: {
+      left: left + boardWidth + SIDE_COLUMN.gap,
+      top: (stage.height - columnHeight) / 2,
+      width: SIDE_COLUMN.width,
+      height: columnHeight,
+    },
+  };
+}
+
 /**
  * Computes every position from the stage's size. Drops are hit-tested against these numbers, so no
  * measured drop target can go stale.
@@ -76,35 +119,35 @@ export function getStageLayout(
   const metrics = isCompact ? COMPACT_METRICS : REGULAR_METRICS;
   const { gap, frame } = metrics;
   const controlsHeight = isReplaying ? metrics.replay : metrics.tray + gap + metrics.buttons;
-  const boardAreaHeight = stage.height - metrics.speech - controlsHeight - 2 * gap;
+  const getAreas =
+    stage.width >= SIDE_COLUMN.minStageWidth && stage.width > stage.height
+      ? getSideBySideAreas
+      : getStackedAreas;
+  const { boardArea, column } = getAreas(stage, metrics, controlsHeight);
+
   const pointsPerMetre = Math.min(
-    (stage.width - 2 * frame) / BOARD.width,
-    (boardAreaHeight - 2 * frame) / BOARD.height,
+    (boardArea.width - 2 * frame) / BOARD.width,
+    (boardArea.height - 2 * frame) / BOARD.height,
   );
   const width = BOARD.width * pointsPerMetre + 2 * frame;
   const height = BOARD.height * pointsPerMetre + 2 * frame;
-  const top = metrics.speech + gap + (boardAreaHeight - height) / 2;
-  const board = { left: (stage.width - width) / 2, top, width, height };
+  const left = boardArea.left + (boardArea.width - width) / 2;
+  const top = boardArea.top + (boardArea.height - height) / 2;
 
-  const createRow = (rowTop: number, rowHeight: number) => ({
-    left: 0,
-    top: rowTop,
-    width: stage.width,
-    height: rowHeight,
-  });
-  const tray = createRow(stage.height - controlsHeight, metrics.tray);
+  const columnBottom = column.top + column.height;
+  const tray = { ...column, top: columnBottom - controlsHeight, height: metrics.tray };
   const slotSize = Math.max(SIZES.touchTarget, SLOT_SIZE_M * pointsPerMetre);
 
   return {
     pointsPerMetre,
     frameThickness: frame,
-    speech: createRow(0, metrics.speech),
-    board,
+    speech: { ...column, height: metrics.speech },
+    board: { left, top, width, height },
     tray,
-    buttons: createRow(stage.height - metrics.buttons, metrics.buttons),
-    replay: createRow(stage.height - metrics.replay, metrics.replay),
+    buttons: { ...column, top: columnBottom - metrics.buttons, height: metrics.buttons },
+    replay: { ...column, top: columnBottom - metrics.replay, height: metrics.replay },
     slots: config.slots.map(({ x, y }) => ({
-      left: board.left + frame + x * pointsPerMetre - slotSize / 2,
+      left: left + frame + x * pointsPerMetre - slotSize / 2,
       top: top + frame + (BOARD.height - y) * pointsPerMetre - slotSize / 2,
       width: slotSize,
       height: slotSize,

@@ -3,8 +3,8 @@ import { BALL } from '../../../../domain/toolPuzzle/dimensions';
 import type { BoardPose } from '../../../../domain/toolPuzzle/types';
 import { Anchor, Sprite, usePointsPerMetre } from './Sprite';
 
-/** The ratio of the picture's size to the ball inside its transparent margin. */
-const MARGIN_RATIO = 1.18;
+/** Covers the picture's transparent margin, and draws the ball a little larger than its body. */
+const PICTURE_RATIO = 1.36;
 
 interface BallSpriteProps {
   pose: SharedValue<BoardPose>;
@@ -24,7 +24,7 @@ export function BallSprite({ pose }: BallSpriteProps) {
   });
   return (
     <Anchor testID="puzzle-ball" style={ballStyle}>
-      <Sprite image="props/ball" width={2 * BALL.radius * MARGIN_RATIO} />
+      <Sprite image="props/ball" width={2 * BALL.radius * PICTURE_RATIO} />
     </Anchor>
   );
 }

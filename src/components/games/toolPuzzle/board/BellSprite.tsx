@@ -9,8 +9,8 @@ import {
 import type { Point } from '../../../../domain/toolPuzzle/types';
 import { Anchor, Sprite } from './Sprite';
 
-const BELL_SIZE = 1;
-const HANGER_HEIGHT = 0.38;
+const BELL_SIZE = 1.25;
+const HANGER_HEIGHT = 0.48;
 const RING_DURATION_MS = 1400;
 const SWING_COUNT = 4;
 const SWING_RAD = 0.6;

@@ -18,6 +18,7 @@ import type { Obstacle, Placement, Point, PuzzleConfig } from '../../../../domai
 /** SVG units per metre. Native renderers flatten curves coarsely in a very small view box. */
 const UNITS = 100;
 const PEG_SPACING_M = 0.5;
+const BELL_GLOW_RADIUS = 100;
 const SCREW_INSET = 18;
 
 /** Returns one path of zero-length segments, which a round line cap draws as dots. */
@@ -112,7 +113,7 @@ export const BoardDrawing = memo(function BoardDrawingView({
           );
         })}
       </G>
-      <Circle transform={getTranslation(config.bell)} r={0.85 * UNITS} fill="url(#glow)" />
+      <Circle transform={getTranslation(config.bell)} r={BELL_GLOW_RADIUS} fill="url(#glow)" />
       {config.obstacles.map(
         (obstacle, index) => obstacle.kind === 'ledge' && <Ledge key={index} {...obstacle} />,
       )}

@@ -14,8 +14,8 @@ import { Anchor, useBoundsStyle, usePointsPerMetre } from './Sprite';
 
 export type DegulMood = 'ready' | 'pushing' | 'happy' | 'sorry';
 
-const DEGUL_SIZE = 1.15;
-const DISTANCE_BEHIND_BALL = 0.66;
+const DEGUL_SIZE = 1.28;
+const DISTANCE_BEHIND_BALL = 0.62;
 const GESTURE_DURATION_MS = 160;
 /** `x` and `y` are the extent of the movement with which a mood begins, in metres. */
 const MOODS = {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import type { ImageName } from '../../../../types/content';
 import { ClayImage } from '../../../common/ClayImage';
+import { getBoxStyle, ORIGIN } from '../../shared/viewport';
 
 export const BoardScaleContext = createContext(1);
 
@@ -41,14 +42,7 @@ interface Bounds {
 }
 
 export function useBoundsStyle({ x = 0, y = 0, width, height = width }: Bounds) {
-  const scale = usePointsPerMetre();
-  return {
-    position: 'absolute',
-    left: (x - width / 2) * scale,
-    top: -(y + height / 2) * scale,
-    width: width * scale,
-    height: height * scale,
-  } as const;
+  return getBoxStyle({ scale: usePointsPerMetre(), origin: ORIGIN }, { x, y }, width, height);
 }
 
 interface SpriteProps extends Bounds {

@@ -1,12 +1,14 @@
 import { useEffect, type ComponentType } from 'react';
 import {
+  useAnimatedReaction,
   useAnimatedStyle,
-  useDerivedValue,
   useSharedValue,
   withSpring,
   type SharedValue,
 } from 'react-native-reanimated';
 import { SPRINGS } from '../../../../config/theme';
+import { hasEqualFields } from '../../../../domain/hasEqualFields';
+import { INITIAL_TOOL_POSE } from '../../../../domain/toolPuzzle/dimensions';
 import type {
   BoardPose,
   Placement,
@@ -42,7 +44,16 @@ interface PlacedToolProps {
 /** A tool that pops into its slot and swings round when it is flipped. */
 export function PlacedTool({ config, placement, pose, isFaded = false }: PlacedToolProps) {
   const { slotIndex, tool, direction } = placement;
-  const toolPose = useDerivedValue(() => pose.value.toolPoses[slotIndex]!);
+  const toolPose = useSharedValue(INITIAL_TOOL_POSE);
+  // Every frame brings a new pose object, but a resting tool must not update its views.
+  useAnimatedReaction(
+    () => pose.value.toolPoses[slotIndex]!,
+    (next, previous) => {
+      if (!previous || !hasEqualFields(next, previous)) {
+        toolPose.set(next);
+      }
+    },
+  );
   const size = useSharedValue(INITIAL_SIZE);
   const facing = useSharedValue<number>(direction);
   useEffect(() => size.set(withSpring(1, SPRINGS.release)), [size]);
