@@ -114,7 +114,7 @@ test('starting over returns the stage to its first state', async () => {
   await pressButton('Start over');
   await advanceTime(50);
 
-  expect(screen.getByText('Apples: 1, height: 0')).toBeOnTheScreen();
+  expect(screen.getByText('Apples: 1. Drag the basket up')).toBeOnTheScreen();
 });
 
 test('shows live numbers and units under Learn more', async () => {

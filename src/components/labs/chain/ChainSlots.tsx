@@ -42,6 +42,7 @@ export function ChainSlots({ chain, activeSlot, onSelect }: ChainSlotsProps) {
           >
             {chain[slot] === null && (
               <Typography
+                aria-hidden
                 variant="captionBold"
                 color="textMuted"
                 isCentered

@@ -77,7 +77,13 @@ const ButtonTile = memo(function ButtonTileView(props: LabButtonProps) {
         {image && <ClayImage name={image} size={pictureSize} style={styles.image} />}
         {energyKind && <EnergyBlock kind={energyKind} />}
       </View>
-      <Typography variant="captionBold" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+      <Typography
+        aria-hidden
+        variant="captionBold"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+      >
         {caption}
       </Typography>
     </SpringPressable>

@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
   sidePanel: { width: SIDE_PANEL_WIDTH, justifyContent: 'space-between', paddingTop: SPACING.lg },
   column: { width: '100%', maxWidth: SIZES.contentMaxWidth, alignSelf: 'center' },
   speech: { height: 120, zIndex: 1, pointerEvents: 'box-none' },
-  compactSpeech: { height: 94 },
+  compactSpeech: { height: 98 },
   // Longer text extends over the sky and does not resize the stage.
   speechContent: { flexShrink: 0, pointerEvents: 'box-none' },
   card: { gap: SPACING.sm, padding: SPACING.md },

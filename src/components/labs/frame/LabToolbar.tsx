@@ -31,7 +31,7 @@ function ChallengeMarkers({ session }: ChallengeMarkersProps) {
       </Entrance>
     ) : (
       <View key={id} style={[styles.marker, id === challenge?.id && styles.currentMarker]}>
-        <Typography variant="captionBold" maxFontSizeMultiplier={1}>
+        <Typography aria-hidden variant="captionBold" maxFontSizeMultiplier={1}>
           {index + 1}
         </Typography>
       </View>
@@ -53,7 +53,13 @@ function ChallengeMarkers({ session }: ChallengeMarkersProps) {
     >
       <View style={styles.chip}>
         {markers}
-        <Typography variant="tag" color="link" maxFontSizeMultiplier={1} style={styles.text}>
+        <Typography
+          aria-hidden
+          variant="tag"
+          color="link"
+          maxFontSizeMultiplier={1}
+          style={styles.text}
+        >
           {t('labs.replay')}
         </Typography>
       </View>
@@ -86,7 +92,13 @@ export const LabToolbar = memo(function LabToolbarView(props: LabToolbarProps) {
             ) : (
               <ClayImage name="characters/owl-explain" size={MARKER_SIZE} />
             )}
-            <Typography variant="tag" color="note" maxFontSizeMultiplier={1} style={styles.text}>
+            <Typography
+              aria-hidden
+              variant="tag"
+              color="note"
+              maxFontSizeMultiplier={1}
+              style={styles.text}
+            >
               {t('common.learnMore')}
             </Typography>
           </View>

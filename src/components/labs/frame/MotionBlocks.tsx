@@ -51,12 +51,13 @@ export const MotionBlocks = memo(function MotionBlocksView({
         {KINDS.map((kind, index) => (
           <View key={kind} style={styles.row}>
             <View style={[styles.swatch, { backgroundColor: ENERGY_COLORS[kind] }]} />
-            <Typography variant="captionBold" maxFontSizeMultiplier={1}>
+            <Typography aria-hidden variant="captionBold" maxFontSizeMultiplier={1}>
               {t(`common.energyKinds.${kind}`)}
             </Typography>
             <Reel layout={counts} part={index} size={COUNT_SIZE} frameCount={capacity + 1}>
               {range(capacity + 1).map(value => (
                 <Typography
+                  aria-hidden
                   key={value}
                   variant="captionBold"
                   maxFontSizeMultiplier={1}

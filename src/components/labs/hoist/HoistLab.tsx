@@ -43,8 +43,8 @@ const APPLE_OFFSETS = [
 ];
 const BASKET_GESTURE = createSegment({ x: BASKET_X + 10, y: 296 }, 0, -3 * CELL_SIZE);
 const CORNER_GESTURE = createSegment({ x: GRID_ORIGIN.x + CELL_SIZE, y: 310 }, 50, -90);
-const BLOCKS_LABEL_CENTER = { x: 266, y: 106 };
-const DISTANCE_LABEL_CENTER = { x: 168, y: 106 };
+const BLOCKS_LABEL_CENTER = { x: 256, y: 74 };
+const DISTANCE_LABEL_CENTER = { x: 196, y: 108 };
 const FORCE_LABEL_CENTER = { x: 138, y: 320 };
 
 export function HoistLab({ session }: LabProps) {
@@ -76,7 +76,14 @@ export function HoistLab({ session }: LabProps) {
       scene="labs/scenes/orchard"
       gesture={session.challengeIndex === 0 ? BASKET_GESTURE : CORNER_GESTURE}
       getReadings={getReadings}
-      meter={<StatusLine text={t('workLabs.hoist.status', { appleCount, level })} />}
+      meter={
+        <StatusLine
+          text={t(level === 0 ? 'workLabs.hoist.hint' : 'workLabs.hoist.status', {
+            appleCount,
+            level,
+          })}
+        />
+      }
       controls={
         <>
           <LabButton

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDerivedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useDerivedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { GRAVITY_M_PER_SEC2 } from '../../../domain/labs/labModel';
 import {
   EFFORT_MASS_KG,
@@ -12,6 +13,7 @@ import {
   type LeverLoad,
   type LeverPart,
 } from '../../../domain/labs/leverModel';
+import { useFeedback } from '../../../hooks/useFeedback';
 import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
 import type { ImageName } from '../../../types/content';
@@ -49,16 +51,22 @@ export function LeverLab({ session }: LabProps) {
   const { state, summary, dispatch } = useLabSimulation(LEVER_MODEL, session, summarizeLever);
   const layout = useDerivedValue(() => getLeverLayout(state.value));
   const [selectedPart, setSelectedPart] = useState<LeverPart>('load');
-  const { positionsM, torqueSign } = summary;
+  const playFeedback = useFeedback();
+  const { torqueSign } = summary;
   const load = LOADS[summary.load];
   const partImages: Record<LeverPart, ImageName> = {
     effort: 'characters/degul-hello',
     fulcrum: 'props/fulcrum',
     load: load.image,
   };
-  const positionSumM = positionsM.effort + positionsM.fulcrum + positionsM.load;
-  useFeedbackOnIncrease(positionSumM, 'tick');
-  useFeedbackOnIncrease(-positionSumM, 'tick');
+  useAnimatedReaction(
+    () => Object.values(state.value.positionsM).join(),
+    (positions, previousPositions) => {
+      if (previousPositions !== null && positions !== previousPositions) {
+        scheduleOnRN(playFeedback, 'tick');
+      }
+    },
+  );
   useFeedbackOnIncrease(torqueSign === 0, 'star');
 
   function getReadings() {
@@ -160,7 +168,7 @@ export function LeverLab({ session }: LabProps) {
         />
       ))}
       {session.challenge === null && (
-        <StageBox at={{ x: 130, y: 34 }} width={240} height={70} isInteractive>
+        <StageBox at={{ x: 110, y: 36 }} width={220} height={70} isInteractive>
           <Button
             label={t('workLabs.lever.swap')}
             icon="swap-horizontal"

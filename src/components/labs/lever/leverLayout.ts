@@ -69,7 +69,6 @@ export function summarizeLever(state: LeverState) {
   'worklet';
   return {
     load: state.load,
-    positionsM: state.positionsM,
     torqueSign: Math.sign(getNetTorqueNm(state)),
   };
 }

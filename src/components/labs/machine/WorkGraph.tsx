@@ -17,9 +17,9 @@ import {
 
 const ROW_COUNT = Math.ceil(MAX_RAMP_LENGTH_M);
 const PANEL_CENTER = { x: 92, y: 96 };
-const DISTANCE_LABEL_CENTER = { x: 42, y: 22 };
-const FORCE_LABEL_CENTER = { x: 36, y: 174 };
-const BLOCKS_LABEL_CENTER = { x: 124, y: 174 };
+const DISTANCE_LABEL_CENTER = { x: 46, y: 22 };
+const FORCE_LABEL_CENTER = { x: 32, y: 176 };
+const BLOCKS_LABEL_CENTER = { x: 130, y: 176 };
 
 interface WorkGraphProps {
   layout: { readonly value: ReturnType<typeof getMachineLayout> };

@@ -28,7 +28,7 @@ import { getKnobPoint, getTrackLayout, getTrackPoint, summarizeTrack } from './t
 import { TrackTube } from './TrackTube';
 
 const MIDDLE_POINT_INDEX = 2;
-const FRICTION_BUTTON_CENTER = { x: 180, y: 36 };
+const FRICTION_BUTTON_CENTER = { x: 180, y: 34 };
 const FRICTION_GESTURE = createSegment({ x: 226, y: 52 }, 0, 0);
 /** Puts the hand's fingertip on the rim of a knob. */
 const KNOB_RIM_OFFSET = 12;
@@ -107,7 +107,7 @@ export function TrackLab({ session }: LabProps) {
         anchorY={0.8}
       />
       <StageLabel
-        at={{ x: 110, y: getTrackPoint(0, heightsM[0]!).y }}
+        at={{ x: 104, y: getTrackPoint(0, heightsM[0]!).y }}
         text={t('energyLabs.track.startHeight')}
         color="distance"
       />
@@ -117,7 +117,7 @@ export function TrackLab({ session }: LabProps) {
         <TrackKnob key={index} pointIndex={index} state={state} dispatch={dispatch} />
       ))}
       {canChangeFriction && (
-        <StageBox at={FRICTION_BUTTON_CENTER} width={260} height={70} isInteractive>
+        <StageBox at={FRICTION_BUTTON_CENTER} width={340} height={70} isInteractive>
           <Button
             label={t(hasFriction ? 'energyLabs.track.frictionOff' : 'energyLabs.track.frictionOn')}
             icon="flame"
