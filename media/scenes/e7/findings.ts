@@ -37,7 +37,7 @@ import {
 
 const SOFT_SEC = 4.2;
 const HARD_SEC = 7.2;
-const CLOSE_UP = { x: 664, y: 372, zoom: 1.3 };
+const CLOSE_UP = { x: 680, y: 392, zoom: 1.16 };
 const STRIKES: readonly Strike[] = [
   ...[0.8, 1.8, 2.8].map(atSec => ({ atSec, strength: 0.8 })),
   ...[5.2, 6.2].map(atSec => ({ atSec, strength: 0.25 })),
@@ -65,7 +65,7 @@ export const RESULT: Chapter = {
   title: '결과',
   durationSec: 11,
   lines: [
-    { speaker: 'degul', text: '닿지 않았는데 소금이 톡톡 튀어요!' },
+    { speaker: 'degul', text: '건드리지 않았는데 소금이 튀어요!' },
     { speaker: 'jjirit', text: '약하게 치면 조금 튀어요.', atSec: SOFT_SEC + 0.2 },
     { speaker: 'jjirit', text: '세게 치면 더 높이 튀어요!', atSec: HARD_SEC + 0.2 },
   ],

@@ -1,7 +1,6 @@
 import {
   blendGestures,
   type Chapter,
-  type ClayPlacement,
   drawArtPart,
   drawDegul,
   drawGroup,
@@ -15,16 +14,17 @@ import {
   getPopScale,
   type Material,
 } from '../../../scripts/video';
+import { createPartPicture } from '../shared/safetyGear';
 import { BOWL, drawStriking, drawWatcher, PROPS_ART, TABLE_Y } from './apparatus';
 
 /** Keeps the tray below the prediction card. */
-const PREDICTION_PLACEMENT = { x: 60, y: 94, scale: 0.86 };
+const PREDICTION_PLACEMENT = { x: 84, y: 124, scale: 0.82 };
 const HAZARD = { x: 420, y: 190 };
 const RULES = [
   { text: '귀 옆에서 치지 않아요', partId: 'flat-tray', fromSec: 3.75 },
   { text: '랩을 얼굴에 대지 않아요', partId: 'film-box', fromSec: 5.6 },
   { text: '톱날을 만지지 않아요', partId: 'film-box', fromSec: 8 },
-  { text: '눈을 비비지 않아요', partId: 'salt-jar', fromSec: 10 },
+  { text: '눈을 비비지 않아요', partId: 'salt-jar', fromSec: 11.5 },
 ];
 
 export const SAFETY: Chapter = {
@@ -32,7 +32,8 @@ export const SAFETY: Chapter = {
   lines: [
     { speaker: 'owl', text: '시작하기 전에 어른에게 알려요.' },
     { speaker: 'owl', text: '쟁반은 귀에서 멀리, 랩은 얼굴에서 멀리!' },
-    { speaker: 'owl', text: '톱날을 만지거나 눈을 비비지 않아요.' },
+    { speaker: 'owl', text: '랩 상자의 톱날은 만지지 않아요.' },
+    { speaker: 'owl', text: '소금 묻은 손으로 눈을 비비지 않아요.' },
   ],
   sounds: RULES.map(({ fromSec }) => ({ name: 'pop', atSec: fromSec })),
   draw(frame) {
@@ -60,7 +61,7 @@ export const SAFETY: Chapter = {
         [0.4, 'wave'],
         [firstRuleSec, 'startle'],
         [5.6, 'think'],
-        [10.4, 'thumbUp'],
+        [13.4, 'thumbUp'],
       ]),
     });
     RULES.forEach(({ partId, fromSec }, index) => {
@@ -80,23 +81,24 @@ export const SAFETY: Chapter = {
   },
 };
 
-function createPicture(partId: string, placement: ClayPlacement = {}): Material['picture'] {
-  return ({ context }) => drawArtPart(context, PROPS_ART, partId, placement);
-}
-
 const MATERIAL_LIST: readonly Material[] = [
   {
     name: '플라스틱 그릇',
     quantity: '1개',
-    picture: createPicture('bowl', { y: -24, scale: 0.48 }),
+    picture: createPartPicture(PROPS_ART, 'bowl', { y: -24, scale: 0.48 }),
   },
-  { name: '비닐 랩', quantity: '30 cm', picture: createPicture('film-box') },
-  { name: '소금 반 찻숟가락', quantity: '1/2', picture: createPicture('salt-jar') },
-  { name: '쇠 쟁반', quantity: '1개', picture: createPicture('flat-tray') },
+  { name: '비닐 랩', quantity: '30 cm', picture: createPartPicture(PROPS_ART, 'film-box') },
+  { name: '소금 (찻숟가락)', quantity: '1/2', picture: createPartPicture(PROPS_ART, 'salt-jar') },
+  { name: '쇠 쟁반', quantity: '1개', picture: createPartPicture(PROPS_ART, 'flat-tray') },
   {
     name: '나무 숟가락',
     quantity: '1개',
-    picture: createPicture('wooden-spoon', { x: -46, y: 50, rotation: 0.75, scale: 0.75 }),
+    picture: createPartPicture(PROPS_ART, 'wooden-spoon', {
+      x: -46,
+      y: 50,
+      rotation: 0.75,
+      scale: 0.75,
+    }),
   },
 ];
 
@@ -120,7 +122,7 @@ export const PREDICTION: Chapter = {
     drawSetting(frame, 'kitchen');
     drawWatcher(frame, { gesture: 'think' });
     drawGroup(frame, PREDICTION_PLACEMENT, () => drawStriking(frame, []));
-    drawQuestionMark(frame, { x: BOWL.x, y: 320, fromSec: 2 });
+    drawQuestionMark(frame, { x: BOWL.x, y: 330, fromSec: 2 });
     drawPrediction(frame, {
       question: '그릇을 건드리지 않아도 소금이 움직일까요?',
       choices: ['가만히 있어요', '톡톡 튀어요'],

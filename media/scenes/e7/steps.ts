@@ -168,7 +168,7 @@ export const STRIKING_THE_TRAY: Chapter = {
   title: '쟁반 치기',
   durationSec: 10,
   lines: [
-    { speaker: 'degul', text: '쟁반을 10 cm 옆에 닿지 않게 들어요.' },
+    { speaker: 'degul', text: '쟁반을 그릇에서 10 cm 띄워 들어요.' },
     {
       speaker: 'degul',
       text: '나무 숟가락으로 치며 소금을 살펴봐요.',
@@ -197,7 +197,7 @@ export const STRIKING_THE_TRAY: Chapter = {
       y: BOWL.y - 80,
       ...measuring,
     });
-    drawStepBanner(frame, 3, '그릇 옆에 쟁반을 들어요', { toSec: STRIKE_STEP_SEC });
+    drawStepBanner(frame, 3, '그릇에 닿지 않게 들어요', { toSec: STRIKE_STEP_SEC });
     drawStepBanner(frame, 4, '숟가락으로 쟁반을 쳐요', { fromSec: STRIKE_STEP_SEC });
   },
 };

@@ -8,6 +8,7 @@ import {
   drawRuler,
   type Frame,
   getProgress,
+  offsetPoint,
   type Point,
 } from '../../../scripts/video';
 import {
@@ -16,6 +17,7 @@ import {
   FLOOR_Y,
   FOOT,
   getMarbleState,
+  getReleaseDistance,
   getTrackPoint,
   MARBLE_RADIUS,
   type MarbleRun,
@@ -26,7 +28,9 @@ import {
 export const PROPS_ART = 'video/e9/props';
 export const BOOK_COUNT = 4;
 export const HAND_SIZE = 110;
-export const RELEASE_ARM_ANGLE = -0.75;
+/** A nearly vertical forearm leaves the frame by the shortest path. */
+const PINCH_ARM_ANGLE = -1.25;
+const WITHDRAWAL_DISTANCE = 640;
 export const HEIGHT_RULER_X = 126;
 
 const HIDDEN_MARBLE_OPACITY = 0.6;
@@ -123,17 +127,23 @@ export function drawHeightGuide(frame: Frame, heightCm: number): void {
   drawGuideLine(frame, { from: { x: HEIGHT_RULER_X, y }, to: { x: slopeX, y } });
 }
 
-/** Draws the hand that holds the marble at its release point, and lets go without a push. */
-export function drawReleasingHand(frame: Frame, run: MarbleRun): void {
-  const { timeSec } = frame;
-  const start = getTrackPoint(getMarbleState(run.releaseSec, run).distance);
-  const retreat = getProgress(timeSec, run.releaseSec - 0.1, 0.7, 'in');
-  drawHand(frame.context, {
-    x: start.x + 16 + 100 * retreat,
-    y: start.y - 22 - 260 * getProgress(timeSec, run.releaseSec - 0.1, 0.7, 'out'),
+/** Draws a hand that pinches `contact`. At a `withdrawal` of 1 it has left the frame. */
+export function drawPinchingHand({ context }: Frame, contact: Point, withdrawal = 0): void {
+  drawHand(context, {
+    ...offsetPoint(contact, { x: WITHDRAWAL_DISTANCE * withdrawal, y: 0 }, PINCH_ARM_ANGLE),
     shape: 'pinch',
     size: HAND_SIZE,
-    armAngle: RELEASE_ARM_ANGLE,
-    opacity: 1 - retreat,
+    armAngle: PINCH_ARM_ANGLE,
   });
+}
+
+/** Returns the point at which a hand holds the marble at `heightCm`. */
+export function getMarbleGrip(heightCm: number): Point {
+  return offsetPoint(getTrackPoint(getReleaseDistance(heightCm)), { x: 16, y: -22 }, 0);
+}
+
+/** Draws the hand that holds the marble at its release point, and lets go without a push. */
+export function drawReleasingHand(frame: Frame, run: MarbleRun): void {
+  const withdrawal = getProgress(frame.timeSec, run.releaseSec - 0.15, 0.9);
+  drawPinchingHand(frame, getMarbleGrip(run.heightCm), withdrawal);
 }

@@ -22,10 +22,11 @@ import {
   drawBooks,
   drawCup,
   drawGutter,
+  drawPinchingHand,
+  drawRoom,
   drawSlide,
   HAND_SIZE,
   PROPS_ART,
-  drawRoom,
 } from './apparatus';
 import { BOOKS, CUP, FLOOR_Y, FOOT, PIXELS_PER_CM, SLOPE_ANGLE } from './marbleRun';
 
@@ -39,19 +40,12 @@ const BIG_CUP = { x: 680, y: FLOOR_Y, scale: 2.5 };
 function drawSlopeShot(frame: Frame): void {
   const { context, timeSec } = frame;
   const rotation = mixValues(0.75, SLOPE_ANGLE, getProgress(timeSec, LOWER_SEC, 1.5));
-  const retreat = getProgress(timeSec, 2.4, 0.7, 'in');
-  const grip = offsetPoint(FOOT, { x: -400, y: -16 - 300 * retreat }, rotation);
+  const grip = offsetPoint(FOOT, { x: -400, y: -16 }, rotation);
   const top = { x: 110, y: FLOOR_Y - BOOKS.heightCm * PIXELS_PER_CM };
   drawRoom(frame);
   drawBooks(frame);
   drawGutter(frame, FOOT, rotation);
-  drawHand(context, {
-    ...grip,
-    shape: 'pinch',
-    size: HAND_SIZE,
-    armAngle: -0.4,
-    opacity: 1 - retreat,
-  });
+  drawPinchingHand(frame, grip, getProgress(timeSec, 2.2, 0.9));
   drawDistanceLine(frame, { from: { x: top.x, y: FLOOR_Y }, to: top, fromSec: 1.8 });
   drawLabel(frame, { text: '10 cm', tone: 'distance', x: top.x, y: top.y - 100, fromSec: 2 });
   drawGroup(frame, { x: 780, y: 300, scale: getPopScale(frame, { fromSec: 2.8 }) }, () => {
@@ -65,7 +59,7 @@ function drawSlopeShot(frame: Frame): void {
     lookAt: grip,
     gesture: blendGestures(timeSec, [[2.6, 'thumbUp']]),
   });
-  drawStepBanner(frame, 1, '골판지를 책에 걸쳐요');
+  drawStepBanner(frame, 1, '골판지를 접어 책에 걸쳐요');
 }
 
 function drawTearShot(frame: Frame): void {
@@ -132,7 +126,7 @@ function drawPlacementShot(frame: Frame): void {
     target: { x: CUP.startX - 44, y: FLOOR_Y - 44 },
     fromSec: PLACE_SEC,
   });
-  drawStepBanner(frame, 3, '미끄럼틀 끝에 엎어 놓아요', { fromSec: PLACE_SHOT_SEC });
+  drawStepBanner(frame, 3, '매끈한 바닥에 엎어 놓아요', { fromSec: PLACE_SHOT_SEC });
 }
 
 export const BUILDING_THE_SLIDE: Chapter = {

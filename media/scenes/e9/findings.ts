@@ -138,7 +138,7 @@ export const PRINCIPLE: Chapter = {
     drawHeightGuide(frame, heightCm);
     drawReleasingHand(frame, run);
     drawBlocks(frame, {
-      x: 800,
+      x: 880,
       y: 300,
       slotCount: SLOW_RUN.heightCm / CM_PER_BLOCK,
       amounts: [

@@ -7,7 +7,6 @@ import {
   drawDegul,
   drawGroundShadow,
   drawGroup,
-  drawHand,
   drawMaterials,
   drawOwl,
   drawPrediction,
@@ -17,18 +16,19 @@ import {
   type Material,
   mixValues,
 } from '../../../scripts/video';
+import { createPartPicture } from '../shared/safetyGear';
 import {
   drawBooks,
   drawCup,
   drawHeightGuide,
   drawHeightRuler,
   drawMarble,
+  drawPinchingHand,
+  drawRoom,
   drawSlide,
   drawStandingCup,
-  HAND_SIZE,
-  RELEASE_ARM_ANGLE,
+  getMarbleGrip,
   PROPS_ART,
-  drawRoom,
 } from './apparatus';
 import { BOOKS, FLOOR_Y, getReleaseDistance, getTrackPoint } from './marbleRun';
 
@@ -95,7 +95,7 @@ export const SAFETY: Chapter = {
       adultRole: 'none',
       rules: [
         { text: '구슬을 입에 넣지 않아요', mark: 'cross', fromSec: 1 },
-        { text: '어린 동생에게서 멀리', mark: 'tick', fromSec: 1.6 },
+        { text: '구슬은 동생에게서 멀리', mark: 'tick', fromSec: 1.6 },
         { text: '굴러가면 바로 주워요', mark: 'tick', fromSec: 2.2 },
       ],
     });
@@ -106,12 +106,12 @@ const MATERIAL_LIST: readonly Material[] = [
   {
     name: '큰 구슬 (25 mm)',
     quantity: '1개',
-    picture: ({ context }) => drawArtPart(context, PROPS_ART, 'marble', { scale: 2.2 }),
+    picture: createPartPicture(PROPS_ART, 'marble', { scale: 2.2 }),
   },
   {
     name: '접은 골판지',
     quantity: '50 cm',
-    picture: ({ context }) => drawArtPart(context, PROPS_ART, 'fold', { y: 16, scale: 1.15 }),
+    picture: createPartPicture(PROPS_ART, 'fold', { y: 16, scale: 1.15 }),
   },
   {
     name: '쌓은 책',
@@ -165,13 +165,7 @@ export const PREDICTION: Chapter = {
     drawHeightRuler(frame);
     [3, heightCm].forEach(guideCm => drawHeightGuide(frame, guideCm));
     drawStandingCup(frame, 0);
-    drawHand(frame.context, {
-      x: marble.x + 16,
-      y: marble.y - 22,
-      shape: 'pinch',
-      size: HAND_SIZE,
-      armAngle: RELEASE_ARM_ANGLE,
-    });
+    drawPinchingHand(frame, getMarbleGrip(heightCm));
     drawOwl(frame, {
       x: 1120,
       y: FLOOR_Y + 10,
@@ -183,7 +177,7 @@ export const PREDICTION: Chapter = {
         [5, 'think'],
       ]),
     });
-    drawQuestionMark(frame, { x: 900, y: 376, fromSec: 3 });
+    drawQuestionMark(frame, { x: 900, y: 356, fromSec: 3 });
     drawPrediction(frame, {
       question: QUESTION,
       choices: ['똑같이 밀려요', '두 배쯤 밀려요', '네 배쯤 밀려요'],

@@ -1,4 +1,5 @@
 import {
+  applyCamera,
   blendGestures,
   type Chapter,
   drawArt,
@@ -11,18 +12,17 @@ import {
   type Frame,
   getPopScale,
   getProgress,
-  type Shot,
 } from '../../../scripts/video';
 import {
   drawHeightGuide,
   drawHeightRuler,
   drawMarbleRun,
   drawReleasingHand,
+  drawRoom,
   drawSlide,
   drawStandingCup,
   HAND_SIZE,
   PROPS_ART,
-  drawRoom,
 } from './apparatus';
 import {
   CUP,
@@ -36,13 +36,13 @@ import {
 } from './marbleRun';
 
 const LOW_RUN: MarbleRun = { heightCm: 3, releaseSec: 3.2 };
-const RUNS: readonly MarbleRun[] = [
-  LOW_RUN,
-  { heightCm: 6, releaseSec: 9.6 },
-  { heightCm: 9, releaseSec: 13.3 },
-];
-const SHOT_TIMES = [0, 8.4, 12.4];
+const MIDDLE_RUN: MarbleRun = { heightCm: 6, releaseSec: 9.6 };
+const HIGH_RUN: MarbleRun = { heightCm: 9, releaseSec: 13.3 };
+const RUNS = [LOW_RUN, MIDDLE_RUN, HIGH_RUN];
 const RESET_SEC = 7;
+const MIDDLE_SHOT_SEC = 8.4;
+const HIGH_SHOT_SEC = 12.4;
+const THUMBNAIL_CAMERA = { x: 536, y: 420, zoom: 1.26 };
 const RULER = { x: CUP.startX - CUP.halfWidth, y: FLOOR_Y + 12, length: getSlide(9) + 40 };
 
 /** Draws a ruler without numbers, because the distances depend on the cup and the floor. */
@@ -65,10 +65,10 @@ function drawSlideRuler(frame: Frame): void {
 
 function drawWatcher(frame: Frame, run: MarbleRun): void {
   drawJjirit(frame, {
-    x: 1030,
+    x: 900,
     y: 530,
-    size: 170,
-    jump: 110,
+    size: 190,
+    jump: 130,
     facing: -0.5,
     lookAt: getTrackPoint(getMarbleState(frame.timeSec, run).distance),
     gesture: blendGestures(frame.timeSec, [[solveMarbleRun(run).contactSec, 'cheer']]),
@@ -83,7 +83,7 @@ function drawRunShot(frame: Frame, run: MarbleRun): void {
   drawHeightGuide(frame, run.heightCm);
   drawSlideRuler(frame);
   drawReleasingHand(frame, run);
-  drawLabel(frame, { text: `높이 ${run.heightCm} cm`, tone: 'potential', x: 170, y: 220 });
+  drawLabel(frame, { text: `바닥에서 ${run.heightCm} cm`, tone: 'potential', x: 186, y: 178 });
 }
 
 /** The marble has been taken out, and a hand slides the cup back to the foot of the slope. */
@@ -106,7 +106,7 @@ function drawResetShot(frame: Frame): void {
 
 export const ROLLING_THE_MARBLE: Chapter = {
   title: '높이를 바꿔 굴리기',
-  durationSec: 17.2,
+  durationSec: 17.6,
   lines: [
     { speaker: 'degul', text: '3 cm 높이에서 구슬을 가만히 놓아요.' },
     { speaker: 'degul', text: '밀린 거리를 재고, 컵은 제자리로!' },
@@ -114,18 +114,22 @@ export const ROLLING_THE_MARBLE: Chapter = {
     { speaker: 'jjirit', text: '높이마다 세 번씩 되풀이해요.', atSec: 13.4 },
   ],
   sounds: RUNS.flatMap(listRunSounds),
-  stillSec: 14.3,
+  stillSec: 9.3,
   draw(frame) {
-    const runShots = RUNS.map((run, index): Shot => [
-      SHOT_TIMES[index]!,
-      shotFrame => drawRunShot(shotFrame, run),
+    if (frame.isStill) {
+      applyCamera(frame, THUMBNAIL_CAMERA);
+    }
+    drawShots(frame, [
+      [0, shotFrame => drawRunShot(shotFrame, LOW_RUN)],
+      [RESET_SEC, drawResetShot],
+      [MIDDLE_SHOT_SEC, shotFrame => drawRunShot(shotFrame, MIDDLE_RUN)],
+      [HIGH_SHOT_SEC, shotFrame => drawRunShot(shotFrame, HIGH_RUN)],
     ]);
-    drawShots(frame, [runShots[0]!, [RESET_SEC, drawResetShot], ...runShots.slice(1)]);
     drawStepBanner(frame, 4, '밀지 말고 가만히 놓아요', { toSec: frame.getLineStart(1) });
-    drawStepBanner(frame, 4, '컵이 밀린 거리를 재요', {
+    drawStepBanner(frame, 4, '거리를 재고, 컵은 제자리로', {
       fromSec: frame.getLineStart(1),
-      toSec: SHOT_TIMES[1],
+      toSec: MIDDLE_SHOT_SEC,
     });
-    drawStepBanner(frame, 5, '높이마다 세 번씩 해요', { fromSec: SHOT_TIMES[1] });
+    drawStepBanner(frame, 5, '높이마다 세 번씩 해요', { fromSec: MIDDLE_SHOT_SEC });
   },
 };

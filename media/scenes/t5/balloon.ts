@@ -26,6 +26,7 @@ import {
   type Point,
   selectStep,
 } from '../../../scripts/video';
+import { drawUnlessStill } from '../shared/quizStill';
 import { drawFair, drawHuntCard, GROUND_Y } from './fair';
 
 const BALLOON_ART = 'video/t5/balloon';
@@ -33,7 +34,7 @@ const BALLOON_X = 480;
 /** Heights above the bottom of the basket. */
 const HEIGHTS = { burner: 174, mouth: 208, window: 400 };
 const WINDOW_RADIUS = 108;
-const OUTSIDE_WINDOW = { x: 940, y: 320 };
+const OUTSIDE_WINDOW = { x: 980, y: 316 };
 const PARTICLE_COUNTS = { cold: 18, hot: 10 };
 const PARTICLE_COLORS = { cold: CLAY_COLORS.blue, hot: CLAY_COLORS.coral };
 const BLOCK_COUNTS = { cold: 2, hot: 4 };
@@ -73,14 +74,16 @@ function drawAirWindow(frame: Frame, center: Point, isHeated: boolean): void {
 }
 
 function drawThermalBlocks(frame: Frame, position: Point, slotCount: number, amount: number): void {
-  drawBlocks(frame, {
-    ...position,
-    slotCount,
-    columnCount: 1,
-    size: 58,
-    amounts: [['thermal', amount]],
-    fromSec: FIND_SEC,
-  });
+  drawUnlessStill(frame, () =>
+    drawBlocks(frame, {
+      ...position,
+      slotCount,
+      columnCount: 1,
+      size: 58,
+      amounts: [['thermal', amount]],
+      fromSec: FIND_SEC,
+    }),
+  );
 }
 
 function drawBalloon(frame: Frame, altitude: number): void {
@@ -94,7 +97,7 @@ function drawBalloon(frame: Frame, altitude: number): void {
   drawArtPart(context, BALLOON_ART, 'rigging', base);
   drawDegul(frame, {
     x: base.x,
-    y: base.y - 4,
+    y: base.y - 16,
     size: 140,
     hasShadow: false,
     gesture: blendGestures(timeSec, [[LIFT_OFF_SEC + 0.8, 'wave']]),
@@ -121,8 +124,8 @@ function drawBalloon(frame: Frame, altitude: number): void {
   drawLabel(frame, {
     text: ENERGY_NAMES.thermal,
     tone: 'thermal',
-    x: 170,
-    y: window.y + 212,
+    x: 150,
+    y: window.y + 200,
     fromSec: FIND_SEC,
   });
   for (const side of [-1, 1]) {
@@ -137,8 +140,8 @@ function drawBalloon(frame: Frame, altitude: number): void {
   drawLabel(frame, {
     text: '찬 공기가 미는 힘',
     tone: 'force',
-    x: base.x + 370,
-    y: base.y - 126,
+    x: base.x + 320,
+    y: base.y - 96,
     fromSec: LIFT_OFF_SEC,
   });
 }
@@ -160,19 +163,19 @@ export const HEATING_THE_BALLOON: Chapter = {
   draw(frame) {
     const { timeSec } = frame;
     const altitude = CLIMB.height * getProgress(timeSec, LIFT_OFF_SEC, CLIMB.durationSec);
-    const watching = { lookAt: { x: BALLOON_X, y: 250 }, y: GROUND_Y, size: 170, facing: -0.5 };
+    const watching = { lookAt: { x: BALLOON_X, y: 250 }, y: GROUND_Y + 10, size: 170 };
     drawGroup(frame, { y: CLIMB.cameraShare * altitude }, () => {
       drawFair(frame, 'entrance');
-      drawOwl(frame, { ...watching, x: 1170, gesture: 'present' });
+      drawOwl(frame, { ...watching, x: 1170, facing: -0.5, hasWand: false, gesture: 'present' });
       drawJjirit(frame, {
         ...watching,
-        x: 990,
+        x: 250,
         size: 140,
+        facing: 0.5,
         gesture: blendGestures(timeSec, [
           [BURN_SEC, 'present'],
           [LIFT_OFF_SEC, 'rest'],
         ]),
-        y: GROUND_Y + 10,
       });
       drawBalloon(frame, altitude);
     });
@@ -183,7 +186,7 @@ export const HEATING_THE_BALLOON: Chapter = {
       BLOCK_COUNTS.cold,
       BLOCK_COUNTS.cold,
     );
-    drawLabel(frame, { text: '바깥의 찬 공기', x: OUTSIDE_WINDOW.x + 30, y: 174, fromSec: 0.5 });
+    drawLabel(frame, { text: '바깥의 찬 공기', x: OUTSIDE_WINDOW.x + 30, y: 164, fromSec: 0.5 });
     drawHuntCard(frame, 4, [FIND_SEC]);
   },
 };

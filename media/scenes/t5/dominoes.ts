@@ -19,6 +19,7 @@ import {
   type Frame,
   getProgress,
 } from '../../../scripts/video';
+import { drawUnlessStill } from '../shared/quizStill';
 import { drawFair, drawHuntCard, GAMES_ART, GROUND_Y } from './fair';
 
 const BALL = { startX: 450, releaseX: 510, radius: 85 };
@@ -26,7 +27,7 @@ const BALL = { startX: 450, releaseX: 510, radius: 85 };
 const DOMINO = { firstX: 850, spacing: 108, thickness: 42, height: 200, count: 3 };
 const IMPACT_X = DOMINO.firstX - DOMINO.thickness - BALL.radius;
 const DEGUL_X = 200;
-const PUSH_SEC = 5.6;
+const PUSH_SEC = 4.9;
 const RELEASE_SEC = 6.9;
 /** The ball leaves the hands at twice its mean speed during the push, and keeps that speed. */
 const BALL_SPEED = (2 * (BALL.releaseX - BALL.startX)) / (RELEASE_SEC - PUSH_SEC);
@@ -79,8 +80,8 @@ function drawRunner(frame: Frame, ballX: number): void {
     facing: animateValue(timeSec, [
       [1.5, 1],
       [1.9, 0.2],
-      [4.2, 0.2],
-      [4.7, 1],
+      [PUSH_SEC - 1.1, 0.2],
+      [PUSH_SEC - 0.6, 1],
       [IMPACT_SEC, 1],
       [LANDING_SEC, 0.4],
     ]),
@@ -170,7 +171,9 @@ export const WHAT_ENERGY_IS: Chapter = {
     drawLabel(frame, { text: '힘', tone: 'force', x: ballX + 40, y: 350, ...pushing });
     const rolling = { x: ballX, fromSec: RELEASE_SEC + 0.1, toSec: LANDING_SEC };
     const changeProgress = getProgress(timeSec, IMPACT_SEC, 0.4);
-    drawBlock(frame, { ...rolling, y: 370, kind: 'kinetic', nextKind: 'work', changeProgress });
+    drawUnlessStill(frame, () =>
+      drawBlock(frame, { ...rolling, y: 370, kind: 'kinetic', nextKind: 'work', changeProgress }),
+    );
     drawLabel(frame, {
       ...rolling,
       y: 282,

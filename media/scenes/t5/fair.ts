@@ -15,6 +15,7 @@ import {
   type Point,
   type Visibility,
 } from '../../../scripts/video';
+import { drawUnlessStill } from '../shared/quizStill';
 
 export const GROUND_Y = 596;
 export const GAMES_ART = 'video/t5/games';
@@ -69,7 +70,7 @@ export interface FindOptions extends Point {
 export function drawFind(frame: Frame, options: FindOptions): void {
   const { kind, x, y, fromSec } = options;
   drawSparkles(frame, { x, y, atSec: fromSec });
-  drawBlock(frame, { ...options, size: FIND_BLOCK_SIZE });
+  drawUnlessStill(frame, () => drawBlock(frame, { ...options, size: FIND_BLOCK_SIZE }));
   drawLabel(frame, { text: ENERGY_NAMES[kind], tone: kind, x, y: y - FIND_LABEL_OFFSET, fromSec });
 }
 
@@ -89,9 +90,9 @@ export function drawPointingJjirit(frame: Frame, x: number, target: Point, findS
 /** Draws the owl above the exhibits, which leave no room on the ground. */
 export function drawHoveringOwl(frame: Frame): void {
   drawOwl(frame, {
-    x: 1170,
-    y: 270,
-    size: 180,
+    x: 1160,
+    y: 300,
+    size: 160,
     facing: -0.4,
     fly: 1,
     hasWand: false,

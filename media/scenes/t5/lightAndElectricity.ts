@@ -45,6 +45,7 @@ const SWITCH_SEC = 5.8;
 const FAN_RADIANS_PER_SEC = 8;
 const FAN_SPIN_UP_SEC = 1.2;
 const ELECTRICITY_FIND_SEC = 6.3;
+const ELECTRICITY_FIND = { x: 900, y: 290 };
 const RIBBONS = [
   { x: 96, y: -112, color: CLAY_COLORS.coral },
   { x: 146, y: -30, color: CLAY_COLORS.yellow },
@@ -152,7 +153,7 @@ function drawMisconception(frame: Frame): void {
   });
   const fromSec = frame.getLineStart(3) + 1;
   drawBadge(frame, { mark: 'cross', x: THOUGHT.x + 120, y: THOUGHT.y + 30, fromSec });
-  drawLabel(frame, { text: '물질이 아니에요', x: THOUGHT.x + 30, y: 60, fromSec });
+  drawLabel(frame, { text: '에너지는 물이 아니에요', x: THOUGHT.x + 70, y: 60, fromSec });
 }
 
 function drawFanShot(frame: Frame): void {
@@ -181,8 +182,7 @@ function drawFanShot(frame: Frame): void {
     },
     gesture: blendGestures(timeSec, [
       [frame.getLineStart(2), 'think'],
-      [frame.getLineStart(3) + 1, 'startle'],
-      [frame.getLineStart(3) + 2.6, 'rest'],
+      [frame.getLineStart(3) + 1, 'rest'],
     ]),
   });
   drawOwl(frame, {
@@ -193,8 +193,8 @@ function drawFanShot(frame: Frame): void {
     facing: -0.5,
     gesture: blendGestures(timeSec, [[frame.getLineStart(3), 'present']]),
   });
-  drawPointingJjirit(frame, 970, { x: OUTLET_X, y: 400 }, ELECTRICITY_FIND_SEC);
-  drawFind(frame, { x: 900, y: 290, kind: 'electrical', fromSec: ELECTRICITY_FIND_SEC });
+  drawPointingJjirit(frame, 965, ELECTRICITY_FIND, ELECTRICITY_FIND_SEC);
+  drawFind(frame, { ...ELECTRICITY_FIND, kind: 'electrical', fromSec: ELECTRICITY_FIND_SEC });
   drawMisconception(frame);
 }
 
@@ -203,7 +203,7 @@ export const LIGHT_AND_ELECTRICITY: Chapter = {
   lines: [
     { speaker: 'jjirit', text: '햇빛의 빛에너지로 장난감이 움직여요.' },
     { speaker: 'jjirit', text: '선풍기는 전기 에너지로 돌아요.', atSec: FAN_SHOT_SEC + 0.3 },
-    { speaker: 'degul', text: '반짝이는 물이 흐르나요?' },
+    { speaker: 'degul', text: '전선에 반짝이는 물이 흐르나요?' },
     { speaker: 'owl', text: '에너지는 물 같은 물질이 아니에요.' },
   ],
   sounds: [

@@ -42,6 +42,7 @@ interface CloseUp {
   nextKind: BlockKind;
   conversionSec: number;
   cameraX: number;
+  jjiritX: number;
   blockPosition: Point;
   drawExhibit(frame: Frame, releaseSec: number): void;
 }
@@ -53,6 +54,7 @@ const CLOSE_UPS: readonly CloseUp[] = [
     nextKind: 'work',
     conversionSec: ROCK_FALL_SEC,
     cameraX: 430,
+    jjiritX: 640,
     blockPosition: { x: 390, y: 310 },
     drawExhibit: drawRockExhibit,
   },
@@ -62,6 +64,7 @@ const CLOSE_UPS: readonly CloseUp[] = [
     nextKind: 'kinetic',
     conversionSec: 0.1,
     cameraX: 740,
+    jjiritX: 1000,
     blockPosition: { x: 760, y: 340 },
     drawExhibit: drawSpringExhibit,
   },
@@ -71,11 +74,11 @@ const CLOSE_UPS: readonly CloseUp[] = [
     nextKind: 'kinetic',
     conversionSec: 1.8,
     cameraX: 850,
+    jjiritX: 610,
     blockPosition: { x: 860, y: 290 },
     drawExhibit: drawRiceBallExhibit,
   },
 ];
-const JJIRIT_XS = { rock: 640, spring: 1000, riceBall: 610 };
 
 function drawQuestionShot(frame: Frame): void {
   drawFair(frame, 'middle');
@@ -84,18 +87,17 @@ function drawQuestionShot(frame: Frame): void {
   drawSpringExhibit(frame, NEVER_SEC);
   drawRiceBallExhibit(frame, NEVER_SEC, { gesture: 'think' });
   drawPrediction(frame, {
-    question: '이 셋에도 에너지가 있을까요?',
+    question: '가만히 있어도 에너지가 있을까요?',
     choices: ['있어요', '없어요'],
     toSec: SHOT_TIMES.rock,
   });
 }
 
 function drawCloseUp(frame: Frame, closeUp: CloseUp): void {
-  const { name, kind, nextKind, cameraX, blockPosition, drawExhibit } = closeUp;
+  const { name, kind, nextKind, cameraX, jjiritX, blockPosition, drawExhibit } = closeUp;
   const { timeSec } = frame;
   const fromSec = SHOT_TIMES[name] + FIND_DELAY_SEC;
   const toSec = RELEASE_TIMES[name] + closeUp.conversionSec;
-  const jjiritX = JJIRIT_XS[name];
   const side = Math.sign(jjiritX - EXHIBIT_XS[name]);
   applyCamera(frame, { ...CLOSE_UP, x: cameraX });
   drawFair(frame, 'middle');
@@ -129,7 +131,7 @@ export const STORED_ENERGY: Chapter = {
   title: '가만히 있는 것들',
   durationSec: 20.2,
   lines: [
-    { speaker: 'owl', text: '가만히 있는 셋에도 에너지가 있을까요?', isPrediction: true },
+    { speaker: 'owl', text: '가만히 있는 것에도 에너지가 있을까요?', isPrediction: true },
     { speaker: 'jjirit', text: '높은 곳의 돌에는 위치 에너지!', atSec: SHOT_TIMES.rock + 0.2 },
     { speaker: 'jjirit', text: '눌린 용수철에는 탄성 에너지!', atSec: SHOT_TIMES.spring + 0.2 },
     {

@@ -91,7 +91,7 @@ export const SUMMARY: Chapter = {
     { name: 'sparkle', atSec: WHEEL_SHOT_SEC },
     { name: 'celebrate', atSec: CHEER_SEC },
   ],
-  stillSec: 3.6,
+  stillSec: 8.6,
   draw: frame =>
     drawShots(frame, [
       [0, drawTakeawayShot],

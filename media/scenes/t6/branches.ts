@@ -1,5 +1,4 @@
 import {
-  animateValue,
   blendGestures,
   type Chapter,
   clampValue,
@@ -28,6 +27,7 @@ import {
   getWave,
   type Sound,
 } from '../../../scripts/video';
+import { drawUnlessStill } from '../shared/quizStill';
 import {
   CENTER_X,
   DURATIONS,
@@ -44,21 +44,16 @@ import { drawPark, GROUND_Y, PROPS_ART } from './park';
 const DEGUL_SIZE = 160;
 const BALL_DIAMETER = 2 * getDegulRadius(DEGUL_SIZE);
 const OWL_SIZE = 170;
+/** The time that the owl takes to reach Degul, and to leave him. */
+const GRIP_SEC = 0.55;
 /** Moves the backdrop's own tall trees out of the frame. */
 const BACKDROP_CLOSE_UP = { x: -340, y: -170, scale: 1.53 };
 const BLOCK = { size: 56, pitch: 61, heightPerBlock: 75 };
 
-function drawTrial(frame: Frame, trial: Trial): void {
-  const { context, timeSec } = frame;
-  const { side, height, liftSec, dropSec } = trial;
-  const { impactSec, depth } = solveTrial(trial);
-  const pegX = CENTER_X + side * OFFSETS.peg;
-  const pegY =
-    GROUND_Y - PEG_HEIGHT + depth * getProgress(timeSec, impactSec, DURATIONS.drive, 'out');
-  drawArtPart(context, PROPS_ART, 'peg', { x: pegX, y: pegY });
-  drawDust(frame, { x: pegX, y: GROUND_Y, atSec: impactSec, radius: 70 });
-
-  const liftedHeight = height * getProgress(timeSec, liftSec, DURATIONS.lift);
+function drawEnergyColumn(frame: Frame, trial: Trial, liftedHeight: number): void {
+  const { timeSec } = frame;
+  const { side, height, dropSec } = trial;
+  const { impactSec } = solveTrial(trial);
   const hasLanded = timeSec >= impactSec;
   const fall = getProgress(timeSec, dropSec, impactSec - dropSec, 'in');
   for (let index = 0; index < height / BLOCK.heightPerBlock; index++) {
@@ -71,6 +66,20 @@ function drawTrial(frame: Frame, trial: Trial): void {
       changeProgress: hasLanded ? getProgress(timeSec, impactSec + 0.2, 0.5) : fall,
     });
   }
+}
+
+function drawTrial(frame: Frame, trial: Trial): void {
+  const { context, timeSec } = frame;
+  const { side, height, liftSec } = trial;
+  const { impactSec, depth } = solveTrial(trial);
+  const pegX = CENTER_X + side * OFFSETS.peg;
+  const pegY =
+    GROUND_Y - PEG_HEIGHT + depth * getProgress(timeSec, impactSec, DURATIONS.drive, 'out');
+  drawArtPart(context, PROPS_ART, 'peg', { x: pegX, y: pegY });
+  drawDust(frame, { x: pegX, y: GROUND_Y, atSec: impactSec, radius: 70 });
+
+  const liftedHeight = height * getProgress(timeSec, liftSec, DURATIONS.lift);
+  drawUnlessStill(frame, () => drawEnergyColumn(frame, trial, liftedHeight));
   const rulerX = CENTER_X + side * OFFSETS.ruler;
   drawDistanceLine(frame, {
     from: { x: rulerX, y: GROUND_Y },
@@ -80,20 +89,13 @@ function drawTrial(frame: Frame, trial: Trial): void {
 
 function drawOwlAndDegul(frame: Frame): void {
   const { timeSec } = frame;
-  const trial = timeSec < HIGH.liftSec - 0.5 ? LOW : HIGH;
+  const trial = timeSec < HIGH.liftSec - GRIP_SEC ? LOW : HIGH;
   const { perchSec, impactSec } = solveTrial(trial);
   const { x, elevation } = getBallState(timeSec, trial);
   const cheerSec = solveTrial(HIGH).bounceSec + DURATIONS.bounce;
-  const grip = animateValue(timeSec, [
-    [LOW.liftSec - 0.9, 0],
-    [LOW.liftSec, 1],
-    [solveTrial(LOW).perchSec, 1],
-    [solveTrial(LOW).perchSec + 0.9, 0],
-    [HIGH.liftSec - 0.8, 0],
-    [HIGH.liftSec, 1],
-    [solveTrial(HIGH).perchSec, 1],
-    [solveTrial(HIGH).perchSec + 0.8, 0],
-  ]);
+  const grip =
+    getProgress(timeSec, trial.liftSec - GRIP_SEC, GRIP_SEC) -
+    getProgress(timeSec, perchSec, GRIP_SEC);
   const isOverBranch = Math.abs(x - CENTER_X) > OFFSETS.edge;
   const ball = { x, y: GROUND_Y - elevation - BALL_DIAMETER / 2 };
   drawDegul(frame, {
@@ -137,9 +139,9 @@ export const LIFTING_TO_BRANCHES: Chapter = {
   lines: [
     { speaker: 'owl', text: '높이를 0으로 정한 곳이 기준면이에요.' },
     { speaker: 'jjirit', text: '들어 올린 일은 위치 에너지로 저장돼요.' },
-    { speaker: 'degul', text: '가만히 있어도 그대로예요!' },
+    { speaker: 'degul', text: '가만히 있어도 에너지가 있어요!' },
     { speaker: 'owl', text: '높을수록 위치 에너지가 커요.', atSec: HIGH.liftSec },
-    { speaker: 'degul', text: '말뚝이 더 깊이 박혔어요!', atSec: 17.7 },
+    { speaker: 'degul', text: '말뚝이 더 깊이 박혔어요!', atSec: 18.5 },
   ],
   sounds: [
     { name: 'sparkle', atSec: 0.6 },
@@ -149,7 +151,7 @@ export const LIFTING_TO_BRANCHES: Chapter = {
       { name: 'bump', atSec: solveTrial(trial).impactSec },
     ]),
   ],
-  stillSec: 16.1,
+  stillSec: 16.9,
   draw(frame) {
     const { context, timeSec } = frame;
     drawGroup(frame, BACKDROP_CLOSE_UP, () => drawPark(frame, []));

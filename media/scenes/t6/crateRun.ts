@@ -31,6 +31,7 @@ const SPEED_UP_SEC = 0.4;
 const BASE_SPEED = 130;
 const BLOCK_SIZE = 56;
 const SPEED_ARROW_LENGTH = 92;
+const DISTANCE_LINE_Y = 16;
 const PUSHER_OFFSET = 76;
 const BACK_OFF = { distance: 46, durationSec: 0.6 };
 export const CRATE_SIZE = 130;
@@ -130,13 +131,13 @@ export function drawCrateRun(frame: Frame, run: CrateRun, pose: Partial<DegulPos
   drawDust(frame, { x: crateX, y: 0, atSec: contactSec, radius: 70 });
   drawBall(frame, run, x, pose);
   drawDistanceLine(frame, {
-    from: { x: CRATE_START_X, y: 22 },
-    to: { x: CRATE_START_X + slide, y: 22 },
+    from: { x: CRATE_START_X, y: DISTANCE_LINE_Y },
+    to: { x: CRATE_START_X + slide, y: DISTANCE_LINE_Y },
   });
   for (let index = 0; index < energy; index++) {
     drawBlock(frame, {
       x: x + (index - (energy - 1) / 2) * (BLOCK_SIZE + 4),
-      y: -2 * BALL_RADIUS - 40,
+      y: -2 * BALL_RADIUS - 34,
       size: BLOCK_SIZE,
       kind: 'kinetic',
       nextKind: 'work',

@@ -5,8 +5,8 @@ export const CENTER_X = 640;
 export const OFFSETS = { peg: 130, edge: 204, perch: 270, blocks: 340, ruler: 404, trunk: 586 };
 export const PEG_HEIGHT = 84;
 const GRAVITY = 900;
-/** The soil resists with a constant force, so the depth is proportional to the energy. */
-const DEPTH_PER_FALL = 0.3;
+/** The soil resists with a constant force, so the depth is proportional to the block count. */
+const DEPTH_PER_HEIGHT = 0.24;
 export const DURATIONS = { lift: 1.9, shift: 0.6, roll: 0.5, drive: 0.14, bounce: 0.6 };
 
 export interface Trial {
@@ -25,15 +25,15 @@ export const LOW: Trial = {
   side: -1,
   height: 150,
   liftSec: 4.7,
-  dropSec: 11.2,
+  dropSec: 12.1,
 };
 export const HIGH: Trial = {
   treeId: 'high-tree',
   result: '깊이',
   side: 1,
   height: 300,
-  liftSec: 13,
-  dropSec: 16.8,
+  liftSec: 13.8,
+  dropSec: 17.6,
 };
 
 export function solveTrial({ height, liftSec, dropSec }: Trial) {
@@ -46,7 +46,7 @@ export function solveTrial({ height, liftSec, dropSec }: Trial) {
     perchSec: topSec + DURATIONS.shift,
     impactSec,
     bounceSec,
-    depth: DEPTH_PER_FALL * fallHeight,
+    depth: DEPTH_PER_HEIGHT * height,
   };
 }
 

@@ -26,6 +26,8 @@ import { drawPark, GROUND_Y } from './park';
 const CLOSE_UP_SCALE = 1.42;
 const LANE_YS = { back: 372, front: 604 };
 const HORIZON_RISE = 170;
+const ARROW_SEC = 0.6;
+const SECOND_ARROW_SEC = 1.1;
 const FIRST_RUN: CrateRun = { startSec: 4.2, speed: 1, mass: 1 };
 const FAST_RUN: CrateRun = { startSec: 10.5, speed: 2, mass: 1 };
 const HEAVY_RUN: CrateRun = { startSec: 3.2, speed: 1, mass: 2 };
@@ -38,7 +40,7 @@ export const ROLLING_SLOWLY: Chapter = {
     { speaker: 'owl', text: '느려도 상자를 미는 일을 했지요.' },
   ],
   sounds: [...listRunSounds(FIRST_RUN), { name: 'correct', lineIndex: 2, atSec: 0.6 }],
-  stillSec: 5.9,
+  stillSec: 2.8,
   draw(frame) {
     const { timeSec } = frame;
     const { contactSec, stopSec, keyframes } = solveCrateRun(FIRST_RUN);
@@ -46,10 +48,10 @@ export const ROLLING_SLOWLY: Chapter = {
     const verdictSec = frame.getLineStart(2);
     drawPark(frame, [GROUND_Y]);
     drawJjirit(frame, {
-      x: 1165,
+      x: 1000,
       y: 520,
       size: 170,
-      jump: 200,
+      jump: 160,
       facing: -0.5,
       target: ball,
       lookAt: ball,
@@ -97,12 +99,7 @@ export const ROLLING_SLOWLY: Chapter = {
 };
 
 /** Draws `run` in front of a repeat of the first run that starts with it. */
-function drawComparison(
-  frame: Frame,
-  run: CrateRun,
-  arrowSec: number,
-  pose: Partial<DegulPose>,
-): void {
+function drawComparison(frame: Frame, run: CrateRun, pose: Partial<DegulPose>): void {
   const { timeSec } = frame;
   const repeat = { ...FIRST_RUN, startSec: run.startSec };
   const { energy, stopSec, keyframes } = solveCrateRun(run);
@@ -114,11 +111,11 @@ function drawComparison(
   }
   drawOwl(frame, { ...watching, x: 1190, y: LANE_YS.front, size: 190, hasWand: false });
   drawGroup(frame, { y: LANE_YS.back }, () => {
-    drawSpeedArrow(frame, repeat, arrowSec);
+    drawSpeedArrow(frame, repeat, ARROW_SEC);
     drawCrateRun(frame, repeat, run.mass > 1 ? pose : { isTalking: false, expression: 'calm' });
   });
   drawGroup(frame, { y: LANE_YS.front }, () => {
-    drawSpeedArrow(frame, run, arrowSec + 0.5);
+    drawSpeedArrow(frame, run, SECOND_ARROW_SEC);
     drawCrateRun(frame, run, pose);
   });
   const result = { tone: 'distance', x: CRATE_START_X - 226, fromSec: stopSec - 0.6 } as const;
@@ -136,27 +133,27 @@ export const DOUBLING_THE_SPEED: Chapter = {
   ],
   sounds: [
     ...listRunSounds(FAST_RUN),
-    { name: 'pop', atSec: 0.6 },
-    { name: 'pop', atSec: 1.1 },
+    { name: 'pop', atSec: ARROW_SEC },
+    { name: 'pop', atSec: SECOND_ARROW_SEC },
     { name: 'correct', lineIndex: 3, atSec: 0 },
   ],
-  stillSec: 11.5,
+  stillSec: 2.6,
   draw(frame) {
     const waiting = { x: 830, toSec: FAST_RUN.startSec };
-    drawComparison(frame, FAST_RUN, 0.6, {
+    drawComparison(frame, FAST_RUN, {
       gesture: blendGestures(frame.timeSec, [
         [3.4, 'think'],
         [9, 'rest'],
         [15.9, 'cheer'],
       ]),
     });
-    drawLabel(frame, { ...waiting, text: '처음 속력', y: LANE_YS.back - 60, fromSec: 0.6 });
+    drawLabel(frame, { ...waiting, text: '처음 속력', y: LANE_YS.back - 60, fromSec: ARROW_SEC });
     drawLabel(frame, {
       ...waiting,
       text: '속력 2배',
       tone: 'kinetic',
       y: LANE_YS.front - 60,
-      fromSec: 1.1,
+      fromSec: SECOND_ARROW_SEC,
     });
     drawHeadline(frame, '빠르기 = 속력', { toSec: frame.getLineStart(1) });
     drawPrediction(frame, {
@@ -180,13 +177,13 @@ export const ROLLING_A_HEAVY_BALL: Chapter = {
   ],
   sounds: [
     ...listRunSounds(HEAVY_RUN),
-    { name: 'pop', atSec: 1.6 },
+    { name: 'pop', atSec: ARROW_SEC },
     { name: 'correct', lineIndex: 2, atSec: 0.4 },
   ],
-  stillSec: 4.8,
+  stillSec: 2.3,
   draw(frame) {
     const verdictSec = frame.getLineStart(2);
-    drawComparison(frame, HEAVY_RUN, 1.6, {
+    drawComparison(frame, HEAVY_RUN, {
       gesture: blendGestures(frame.timeSec, [
         [8.4, 'startle'],
         [10.6, 'rest'],
@@ -200,9 +197,9 @@ export const ROLLING_A_HEAVY_BALL: Chapter = {
       fromSec: 0.5,
       toSec: HEAVY_RUN.startSec,
     });
-    drawHeadline(frame, '속력은 똑같아요', { fromSec: 1.6, toSec: verdictSec });
+    drawHeadline(frame, '속력은 똑같아요', { fromSec: ARROW_SEC, toSec: verdictSec });
     drawFormula(frame, {
-      terms: ['무게 2배', '→', { text: '운동 에너지 2배', tone: 'kinetic' }],
+      terms: ['2배 무거우면', '→', { text: '운동 에너지 2배', tone: 'kinetic' }],
       y: 84,
       fromSec: verdictSec,
     });

@@ -20,6 +20,7 @@ import {
   offsetPoint,
   selectStep,
 } from '../../../scripts/video';
+import { drawUnlessStill } from '../shared/quizStill';
 import { drawCoilSpring } from '../shared/coilSpring';
 import { drawPark, GROUND_Y, PROPS_ART } from './park';
 
@@ -151,15 +152,17 @@ export const SQUEEZING_THE_SPRING: Chapter = {
 
     const elastic = BLOCK_COUNT * clampValue((PLATE.restX - contactX) / STROKE) ** 2;
     const kinetic = timeSec < RELEASE_SEC ? 0 : BLOCK_COUNT - elastic;
-    drawBlocks(frame, {
-      x: 720,
-      y: 240,
-      slotCount: BLOCK_COUNT,
-      amounts: [
-        ['elastic', elastic],
-        ['kinetic', kinetic],
-      ],
-    });
+    drawUnlessStill(frame, () =>
+      drawBlocks(frame, {
+        x: 720,
+        y: 240,
+        slotCount: BLOCK_COUNT,
+        amounts: [
+          ['elastic', elastic],
+          ['kinetic', kinetic],
+        ],
+      }),
+    );
     const elasticTerm = { text: ENERGY_NAMES.elastic, tone: 'elastic' } as const;
     drawFormula(frame, {
       terms: [{ text: '누른 일', tone: 'work' }, '→', elasticTerm],

@@ -18,6 +18,7 @@ import {
   getWave,
   mixValues,
 } from '../../../scripts/video';
+import { drawUnlessStill } from '../shared/quizStill';
 import { drawPark, GROUND_Y } from './park';
 
 const DEGUL_SIZE = 230;
@@ -50,15 +51,17 @@ function drawBird(frame: Frame): void {
   drawArtGroup(context, 'props/bird', 'wing', { ...placement, rotation: 0.5 * flap - 0.5 });
   drawDisc(frame, { x: x + 50, y: placement.y - 13, radius: 10, color: COLORS.text });
   drawDisc(frame, { x: x + 47, y: placement.y - 17, radius: 4, color: COLORS.surface });
-  drawBlocks(frame, {
-    x: x - 220,
-    y: BIRD.y,
-    slotCount: 2,
-    amounts: [
-      ['kinetic', 1],
-      ['potential', 1],
-    ],
-  });
+  drawUnlessStill(frame, () =>
+    drawBlocks(frame, {
+      x: x - 220,
+      y: BIRD.y,
+      slotCount: 2,
+      amounts: [
+        ['kinetic', 1],
+        ['potential', 1],
+      ],
+    }),
+  );
 }
 
 /** A constant force accelerates Degul, so his kinetic energy grows with the distance. */
