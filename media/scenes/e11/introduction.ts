@@ -91,7 +91,7 @@ export const SAFETY: Chapter = {
       adultRole: 'required',
       rules: [
         { text: '실을 목에 대기', mark: 'cross', fromSec: 2.3 },
-        { text: '얼굴 가까이 두기', mark: 'cross', fromSec: 4 },
+        { text: '얼굴 가까이 대기', mark: 'cross', fromSec: 4 },
         { text: '돌이나 쇠 넣기', mark: 'cross', fromSec: STONE_SEC },
       ],
     });
@@ -114,7 +114,11 @@ export const MATERIALS: Chapter = {
         {
           name: '쌀',
           quantity: '100 g',
-          picture: createPicture(['rice-heap', { y: 20 }], ['rice-cup', { y: 20 }]),
+          picture: createPicture(
+            ['rice-heap', { y: 20 }],
+            ['rice-cup', { y: 20 }],
+            ['rice-fill', { y: 20 }],
+          ),
         },
         { name: '실', quantity: '50 cm', picture: createPicture(['string', {}]) },
         { name: '튼튼한 테이프', quantity: '1개', picture: createPicture(['tape-roll', {}]) },
@@ -148,8 +152,8 @@ export const PREDICTION: Chapter = {
     drawHolder(frame, RELEASE_ANGLE);
     drawPrediction(frame, {
       question: '양말은 처음보다 더 높이 올라갈까요?',
-      choices: ['더 높이\n올라가요', '조금 낮게\n올라가요', '계속 같은\n높이예요'],
-      choicesY: 576,
+      choices: ['더 높이', '조금 낮게', '똑같이'],
+      choicesY: 590,
     });
   },
 };

@@ -47,12 +47,12 @@ import {
 
 const SOCK = { x: 620, y: 490, scale: 2.2 };
 const NECK = { x: SOCK.x, y: SOCK.y - 46 * SOCK.scale };
-const FROM_LEFT = Math.PI + 0.3;
 const POUR_SEC = 0.9;
 const POURED_SEC = 2.4;
 const TIE_SEC = 3.4;
 const TAPE_SEC = 2.6;
 const RELEASE_SEC = 7;
+const GRAIN_COUNT = 60;
 const RULER_X = 850;
 
 function drawRicePour(frame: Frame): void {
@@ -63,10 +63,10 @@ function drawRicePour(frame: Frame): void {
     [POURED_SEC, { x: 716, y: 196, rotation: -2 }],
     [TIE_SEC - 0.2, { x: 1460, y: 300, rotation: 0 }],
   ]);
-  for (let index = 0; index < 36; index++) {
+  for (let index = 0; index < GRAIN_COUNT; index++) {
     const fall = getProgress(
       timeSec,
-      mixValues(POUR_SEC, POURED_SEC - 0.3, index / 36),
+      mixValues(POUR_SEC, POURED_SEC - 0.3, index / GRAIN_COUNT),
       0.3,
       'linear',
     );
@@ -84,6 +84,10 @@ function drawRicePour(frame: Frame): void {
     opacity: 1 - getProgress(timeSec, POUR_SEC - 0.2, 0.4),
   });
   drawArtPart(context, ART, 'rice-cup', cup);
+  drawArtPart(context, ART, 'rice-fill', {
+    ...cup,
+    opacity: 1 - getProgress(timeSec, POUR_SEC, POURED_SEC - POUR_SEC),
+  });
   drawHand(context, { x: cup.x + 44, y: cup.y, shape: 'grip', armAngle: 0.15, size: 130 });
 }
 
@@ -123,7 +127,7 @@ export const FILLING: Chapter = {
       drawStroke(frame, { points: [leftHand, NECK, rightHand], color: STRING_COLOR, width: 10 }),
     );
     drawRicePour(frame);
-    drawHand(context, { ...leftHand, shape: 'grip', armAngle: FROM_LEFT - 0.4, size: 130 });
+    drawHand(context, { ...leftHand, shape: 'grip', armAngle: Math.PI - 0.1, size: 130 });
     drawHand(context, { ...rightHand, shape: 'grip', armAngle: 0.15, size: 130 });
     drawSparkles(frame, { ...NECK, atSec: TIE_SEC + 1 });
     drawLabel(frame, { text: '쌀 100 g', tone: 'highlight', x: 900, y: 540, fromSec: POUR_SEC });
@@ -183,7 +187,7 @@ export const RELEASING: Chapter = {
     { speaker: 'adult', text: '밀지 말고 가만히 놓아요.' },
   ],
   durationSec: 9.6,
-  stillSec: 2,
+  stillSec: 3.8,
   sounds: [
     { name: 'rise', atSec: 1 },
     { name: 'bell', atSec: 3.2 },
@@ -236,7 +240,7 @@ export const RELEASING: Chapter = {
       fromSec: 3,
       toSec: releaseLineSec + 0.9,
     });
-    drawStepBanner(frame, 3, '15 cm 높이 들어요', { toSec: releaseLineSec });
+    drawStepBanner(frame, 3, '15 cm 더 높이 들어요', { toSec: releaseLineSec });
     drawStepBanner(frame, 4, '밀지 말고 놓아요', { fromSec: releaseLineSec });
   },
 };

@@ -10,6 +10,7 @@ import {
   drawDegul,
   drawDisc,
   drawFormula,
+  drawGuideLine,
   drawHand,
   drawHeadline,
   drawLabel,
@@ -39,10 +40,30 @@ import {
 const CLOSE_SHOT = { x: 660, y: 358, zoom: 1.25 };
 const FIRST_RETURN_SEC = 2.2;
 const RESUME_SEC = 3.6;
+const LEVEL_LABEL_X = 1040;
 const BLOCK_COUNT = 10;
 const HEAT_SEC = 5;
 const SETTLED_SEC = 9.8;
 const REMOVE_SEC = 11.2;
+
+/** Marks every peak up to `swingSec`, and draws a level line through the latest one. */
+function drawReturnLevels(frame: Frame, swingSec: number): void {
+  const peaks = RETURN_TIMES.filter(returnSec => returnSec <= swingSec).map(returnSec =>
+    getSockPosition(getSwingState(returnSec).angle),
+  );
+  const latestPeak = peaks.at(-1);
+  if (!latestPeak) {
+    return;
+  }
+  const { y } = latestPeak;
+  const fromSec = FIRST_RETURN_SEC;
+  drawGuideLine(frame, { from: latestPeak, to: { x: 985, y }, color: COLORS.distance, fromSec });
+  for (const peak of peaks) {
+    drawDisc(frame, { ...peak, radius: 12, color: COLORS.surface });
+    drawDisc(frame, { ...peak, radius: 9, color: COLORS.distance });
+  }
+  drawLabel(frame, { text: '돌아온 높이', tone: 'distance', x: LEVEL_LABEL_X, y: y + 42, fromSec });
+}
 
 export const RESULT: Chapter = {
   title: '결과',
@@ -74,16 +95,8 @@ export const RESULT: Chapter = {
     });
     drawSwing(frame, getSwingState(swingSec).angle);
     drawStartLevel(frame);
-    for (const returnSec of [0, ...RETURN_TIMES].filter(atSec => atSec <= swingSec)) {
-      const peak = getSockPosition(getSwingState(returnSec).angle);
-      drawDisc(frame, { ...peak, radius: 12, color: COLORS.surface });
-      drawDisc(frame, {
-        ...peak,
-        radius: 9,
-        color: returnSec === 0 ? COLORS.text : COLORS.distance,
-      });
-    }
-    drawLabel(frame, { text: '처음 높이', x: 1010, y: START_Y - 44 });
+    drawReturnLevels(frame, swingSec);
+    drawLabel(frame, { text: '처음 높이', x: LEVEL_LABEL_X, y: START_Y - 40 });
     drawTag(frame, '멈춘 화면', { fromSec: FIRST_RETURN_SEC, toSec: RESUME_SEC + 0.2 });
     drawHeadline(frame, '처음보다 조금 낮아요', { toSec: RESUME_SEC + 0.6 });
     drawHeadline(frame, '점점 낮아져요', { tone: 'highlight', fromSec: RESUME_SEC + 0.6 });
@@ -138,7 +151,7 @@ function drawRemoval(frame: Frame): void {
   const { context, timeSec } = frame;
   const top = animateFields(timeSec, [
     [REMOVE_SEC, PIVOT],
-    [REMOVE_SEC + 1.8, { x: 900, y: 160 }],
+    [REMOVE_SEC + 1.8, { x: 1460, y: 186 }],
   ]);
   const reach = 700 * (1 - getProgress(timeSec, SETTLED_SEC + 0.2, 0.9));
   drawRoom(frame);

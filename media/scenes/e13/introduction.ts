@@ -95,7 +95,7 @@ export const MATERIALS: Chapter = {
   title: '준비물',
   lines: [
     { speaker: 'degul', text: '통, 마른 모래, 양말, 온도계, 테이프를 준비해요.' },
-    { speaker: 'adult', text: '온도계는 0.1도까지 재요.' },
+    { speaker: 'adult', text: '0.1도 차이도 재는 온도계예요.' },
   ],
   sounds: [0.3, 1, 1.7, 2.4, 3.1].map(atSec => ({ name: 'pop', atSec })),
   draw(frame) {
@@ -133,8 +133,8 @@ export const MATERIALS: Chapter = {
 
 export const PREDICTION: Chapter = {
   title: '예상하기',
-  lines: [{ speaker: 'adult', text: '불 없이도 모래가 따뜻해질까요?', isPrediction: true }],
-  stillSec: 3,
+  lines: [{ speaker: 'adult', text: '흔들기만 해도 모래가 따뜻해질까요?', isPrediction: true }],
+  stillSec: 2.4,
   draw(frame) {
     const tableY = 620;
     const jar = { x: 690, y: tableY, scale: 1.3 };
@@ -155,10 +155,13 @@ export const PREDICTION: Chapter = {
       size: 320,
       facing: 0.5,
       lookAt: jar,
-      gesture: blendGestures(frame.timeSec, [[0.4, 'think']]),
+      gesture: blendGestures(frame.timeSec, [
+        [-1, 'present'],
+        [4, 'think'],
+      ]),
     });
     drawPrediction(frame, {
-      question: '불 없이도 모래가 따뜻해질까요?',
+      question: '흔들기만 해도 모래가 따뜻해질까요?',
       choices: ['조금 따뜻해져요', '그대로예요', '더 차가워져요'],
     });
   },

@@ -1,6 +1,4 @@
 import {
-  animateFields,
-  animateValue,
   CLAY_COLORS,
   COLORS,
   drawArtPart,
@@ -12,6 +10,7 @@ import {
   drawStroke,
   type Frame,
   getNoise,
+  getProgress,
   getWave,
   listArcPoints,
   mixValues,
@@ -26,12 +25,14 @@ const GRAIN_COLOR = '#C98F4A';
 const SAND_DEPTH = 90;
 const JAR_RADIUS = 81;
 const GRAIN_COUNT = 44;
-const PROBE_TIP_Y = -30;
 const HELD_SCALE = 0.5;
 const SHAKE_PERIOD_SEC = 0.34;
 const SHAKE_AMPLITUDE = 28;
 export const FIRST_READING_SEC = 1.7;
 export const SECOND_READING_SEC = 4.3;
+const SETTLE_SEC = 1;
+const JAR_SWITCH_SEC = 2.6;
+const JAR_SWITCH_FADE_SEC = 0.3;
 export const STARTING_LEVEL = 0.35;
 export const TABLE_Y = 610;
 export const JAR_SCALE = 1.35;
@@ -50,7 +51,7 @@ interface JarOptions extends Transform {
 export function drawJar(
   frame: Frame,
   { fill = 1, hasBack = true, isSealed, ...transform }: JarOptions,
-) {
+): void {
   const { context } = frame;
   const depth = SAND_DEPTH * fill;
   drawGroup(frame, { scale: JAR_SCALE, ...transform }, () => {
@@ -106,41 +107,38 @@ export function drawThermometer(frame: Frame, tip: Transform, level: number): vo
   });
 }
 
-/** Draws both open jars while an adult's hand measures each in turn. `levels` are the readings. */
-export function drawMeasurement(frame: Frame, levels: readonly [number, number]): void {
-  const { timeSec } = frame;
-  const dippedY = TABLE_Y + PROBE_TIP_Y * JAR_SCALE;
-  const raisedY = TABLE_Y - 250;
-  const tip = animateFields(timeSec, [
-    [0.1, { x: SHAKEN_JAR.x, y: raisedY }],
-    [0.7, { x: SHAKEN_JAR.x, y: dippedY }],
-    [FIRST_READING_SEC + 0.2, { x: SHAKEN_JAR.x, y: dippedY }],
-    [2.4, { x: SHAKEN_JAR.x, y: raisedY }],
-    [2.9, { x: HELD_JAR.x, y: raisedY }],
-    [3.4, { x: HELD_JAR.x, y: dippedY }],
-  ]);
-  const level = animateValue(timeSec, [
-    [0.7, 0],
-    [FIRST_READING_SEC, levels[0], 'out'],
-    [2.4, levels[0]],
-    [3.4, 0],
-    [SECOND_READING_SEC, levels[1], 'out'],
-  ]);
-  JARS.forEach(jar =>
-    drawGroup(frame, { ...jar, scale: JAR_SCALE }, () =>
-      drawArtPart(frame.context, ART, 'jar-back'),
-    ),
-  );
-  drawThermometer(frame, { ...tip, scale: 1.14 }, level);
-  JARS.forEach(jar => drawJar(frame, { ...jar, hasBack: false }));
+/** An adult's hand pushes the probe into the jar at `x`; the bar reaches `level` at `readingSec`. */
+function drawReading(frame: Frame, x: number, level: number, readingSec: number): void {
+  const settleSec = readingSec - SETTLE_SEC;
+  const y = TABLE_Y - mixValues(90, 40, getProgress(frame.timeSec, settleSec - 0.5, 0.5));
+  const settling = getProgress(frame.timeSec, settleSec, SETTLE_SEC, 'out');
+  drawThermometer(frame, { x, y, scale: 1.14 }, level * settling);
   drawHand(frame.context, {
-    x: tip.x + 40,
-    y: tip.y - 300,
+    x: x + 40,
+    y: y - 300,
     owner: 'scientist',
     shape: 'pinch',
     size: 120,
     armAngle: -0.05,
   });
+}
+
+/**
+ * Draws both open jars while an adult measures each in turn. `levels` are the readings.
+ * The thermometer fades from jar to jar, because lifting it out would put it behind the headline.
+ */
+export function drawMeasurement(frame: Frame, levels: readonly [number, number]): void {
+  const { context, timeSec } = frame;
+  const fadeOut = getProgress(timeSec, JAR_SWITCH_SEC - JAR_SWITCH_FADE_SEC, JAR_SWITCH_FADE_SEC);
+  const fadeIn = getProgress(timeSec, JAR_SWITCH_SEC, JAR_SWITCH_FADE_SEC);
+  JARS.forEach(({ x, y }) => drawArtPart(context, ART, 'jar-back', { x, y, scale: JAR_SCALE }));
+  drawGroup(frame, { opacity: 1 - fadeOut }, () =>
+    drawReading(frame, SHAKEN_JAR.x, levels[0], FIRST_READING_SEC),
+  );
+  drawGroup(frame, { opacity: fadeIn }, () =>
+    drawReading(frame, HELD_JAR.x, levels[1], SECOND_READING_SEC),
+  );
+  JARS.forEach(jar => drawJar(frame, { ...jar, hasBack: false }));
 }
 
 /** Draws a jar in its sock, centred on `center`. */

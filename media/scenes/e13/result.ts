@@ -20,6 +20,7 @@ import {
   getNoise,
   getProgress,
   getWave,
+  type Visibility,
 } from '../../../scripts/video';
 import {
   ART,
@@ -35,7 +36,7 @@ import {
 } from './jars';
 
 const WARMER_LEVEL = 0.8;
-const WARMTH_COLOR = '#FF9A5C';
+const WARM_GLOW = { x: SHAKEN_JAR.x, y: 530, radius: 210, color: '#FF9A5C' };
 const LENS = { x: 850, y: 400, radius: 220 };
 const GRAIN_PITCH = 74;
 const GRAIN_ROW_COUNT = 7;
@@ -43,20 +44,26 @@ const STROKE_PERIOD_SEC = 0.9;
 const HEAT_SEC = 4;
 const COMPARISON_SEC = 8.25;
 
-function drawJarNames(frame: Frame): void {
-  drawLabel(frame, { text: '흔든 통', tone: 'thermal', x: SHAKEN_JAR.x, y: 636 });
-  drawLabel(frame, { text: '들고만 있던 통', tone: 'success', x: HELD_JAR.x, y: 636 });
+function drawJarNames(frame: Frame, visibility: Visibility = {}): void {
+  drawLabel(frame, { text: '흔든 통', tone: 'thermal', x: SHAKEN_JAR.x, y: 636, ...visibility });
+  drawLabel(frame, {
+    text: '들고만 있던 통',
+    tone: 'success',
+    x: HELD_JAR.x,
+    y: 636,
+    ...visibility,
+  });
 }
 
-function drawReadings(frame: Frame, warmerSec: number, unchangedSec: number): void {
+function drawReadings(frame: Frame): void {
   drawLabel(frame, {
     text: '1~2도쯤\n올라요',
     tone: 'highlight',
     x: 180,
     y: 470,
-    fromSec: warmerSec,
+    fromSec: FIRST_READING_SEC,
   });
-  drawLabel(frame, { text: '거의\n그대로', x: 1090, y: 470, fromSec: unchangedSec });
+  drawLabel(frame, { text: '거의\n그대로', x: 1090, y: 470, fromSec: SECOND_READING_SEC });
 }
 
 export const RESULT: Chapter = {
@@ -74,16 +81,13 @@ export const RESULT: Chapter = {
   draw(frame) {
     drawTableTop(frame);
     drawGlow(frame, {
-      x: SHAKEN_JAR.x,
-      y: 530,
-      radius: 210,
-      color: WARMTH_COLOR,
+      ...WARM_GLOW,
       opacity: getProgress(frame.timeSec, FIRST_READING_SEC - 0.6, 0.8),
     });
     drawMeasurement(frame, [WARMER_LEVEL, STARTING_LEVEL]);
     drawSparkles(frame, { x: SHAKEN_JAR.x, y: 470, atSec: SECOND_READING_SEC + 1, radius: 190 });
     drawJarNames(frame);
-    drawReadings(frame, FIRST_READING_SEC, SECOND_READING_SEC);
+    drawReadings(frame);
     drawHeadline(frame, '바로 다시 재요', { toSec: SECOND_READING_SEC });
     drawHeadline(frame, '조금 따뜻해져요', { tone: 'highlight', fromSec: SECOND_READING_SEC });
   },
@@ -164,7 +168,7 @@ function drawRubbing(frame: Frame): void {
 function drawComparison(frame: Frame): void {
   const { timeSec } = frame;
   drawTableTop(frame);
-  drawGlow(frame, { x: SHAKEN_JAR.x, y: 530, radius: 210, color: WARMTH_COLOR });
+  drawGlow(frame, WARM_GLOW);
   JARS.forEach((jar, index) => {
     const side = index === 0 ? -1 : 1;
     const reach = 130 + 500 * (1 - getProgress(timeSec, COMPARISON_SEC + 0.2, 0.7));
@@ -180,7 +184,7 @@ function drawComparison(frame: Frame): void {
   [-1, 0, 1].forEach(column =>
     drawBlock(frame, { kind: 'thermal', size: 60, x: SHAKEN_JAR.x + 68 * column, y: 540 }),
   );
-  drawJarNames(frame);
+  drawJarNames(frame, { fromSec: COMPARISON_SEC + 0.3 });
   drawHeadline(frame, '손이 데운 게 아니에요', { fromSec: COMPARISON_SEC });
 }
 
@@ -189,7 +193,7 @@ export const PRINCIPLE: Chapter = {
   lines: [
     { speaker: 'adult', text: '모래알이 서로 부딪치고 비벼져요.' },
     { speaker: 'adult', text: '모래에 한 일이 열에너지로 바뀌었어요.' },
-    { speaker: 'degul', text: '두 통 다 들었으니, 손이 데운 게 아니에요!' },
+    { speaker: 'degul', text: '손이 데웠다면 두 통 다 따뜻했겠죠!' },
   ],
   sounds: [
     { name: 'shake', atSec: 0.3 },

@@ -136,7 +136,7 @@ function drawNoteTaking(frame: Frame): void {
 
 export const MEASURING: Chapter = {
   title: '처음 온도 재기',
-  lines: [{ speaker: 'degul', text: '어른이 모래의 온도를 재면 적어 둬요.' }],
+  lines: [{ speaker: 'degul', text: '어른이 잰 두 통의 온도를 적어 둬요.' }],
   durationSec: 5.6,
   sounds: [FIRST_READING_SEC, SECOND_READING_SEC].map(atSec => ({ name: 'clink', atSec })),
   draw(frame) {

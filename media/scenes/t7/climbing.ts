@@ -2,10 +2,7 @@ import {
   animateValue,
   blendGestures,
   type Chapter,
-  CLAY_COLORS,
   COLORS,
-  DIRECTIONS,
-  drawArrow,
   drawBlocks,
   drawGuideLine,
   drawHeadline,
@@ -25,7 +22,7 @@ import {
 } from './track';
 import {
   drawBall,
-  drawCounter,
+  drawBlockCounter,
   drawSite,
   drawSpeedArrow,
   SPEED_TAG,
@@ -43,7 +40,7 @@ export const CLIMBING: Chapter = {
   lines: [
     { speaker: 'owl', text: '더 높은 언덕도 넘을까요?', isPrediction: true },
     { speaker: 'degul', text: '어? 처음보다 낮은 데까지만 가요.', atSec: 6.8 },
-    { speaker: 'jjirit', text: '마찰로 한 개가 열에너지가 됐어요.' },
+    { speaker: 'jjirit', text: '마찰로 블록 하나가 열에너지가 됐어요.' },
     { speaker: 'owl', text: '그래서 오갈수록 더 낮아져요.' },
   ],
   durationSec: 18.4,
@@ -53,7 +50,7 @@ export const CLIMBING: Chapter = {
     { name: 'roll', atSec: SWING_SEC + 0.3 },
     { name: 'roll', atSec: SWING_SEC + 2.6 },
   ],
-  stillSec: 12.6,
+  stillSec: 3,
   draw(frame) {
     const { timeSec, durationSec } = frame;
     const heatSec = frame.getLineStart(2);
@@ -77,7 +74,7 @@ export const CLIMBING: Chapter = {
     drawGuideLine(frame, { from: START, to: { x: 1000, y: START.y }, fromSec: 0.6 });
     drawGuideLine(frame, {
       from: TURN,
-      to: { x: 690, y: TURN.y },
+      to: { x: 600, y: TURN.y },
       color: COLORS.distance,
       fromSec: TURN_SEC,
     });
@@ -93,7 +90,7 @@ export const CLIMBING: Chapter = {
     if (timeSec < TURN_SEC) {
       drawSpeedArrow(frame, state);
     }
-    drawCounter(
+    drawBlockCounter(
       frame,
       blendGestures(timeSec, [
         [heatSec, 'point'],
@@ -101,17 +98,15 @@ export const CLIMBING: Chapter = {
       ]),
     );
     drawBlocks(frame, { ...TRAY, amounts: getEnergyAmounts(state), fromSec: CLIMB_SEC });
-    drawArrow(frame, {
-      x: 750,
-      y: TURN.y + 10,
-      angle: DIRECTIONS.down,
-      length: 56,
-      thickness: 22,
-      color: CLAY_COLORS.blue,
+    drawLabel(frame, { text: '처음 높이', x: 430, y: START.y + 8, fromSec: 0.8, toSec: SWING_SEC });
+    drawLabel(frame, {
+      text: '여기까지',
+      tone: 'distance',
+      x: 696,
+      y: TURN.y + 52,
       fromSec: TURN_SEC,
       toSec: SWING_SEC,
     });
-    drawLabel(frame, { text: '처음 높이', x: 500, y: 322, fromSec: 0.8, toSec: SWING_SEC });
     drawLabel(frame, { ...SPEED_TAG, text: '멈춘 화면', toSec: CLIMB_SEC });
     drawLabel(frame, { ...SPEED_TAG, text: '멈춘 화면', fromSec: TURN_SEC, toSec: SWING_SEC });
     drawPrediction(frame, {
@@ -120,7 +115,7 @@ export const CLIMBING: Chapter = {
       toSec: CLIMB_SEC,
     });
     drawHeadline(frame, '처음보다 조금 낮아요', { fromSec: TURN_SEC - 0.4, toSec: heatSec });
-    drawHeadline(frame, '한 개는 열에너지로', {
+    drawHeadline(frame, '하나는 열에너지로', {
       tone: 'thermal',
       fromSec: heatSec,
       toSec: SWING_SEC + 1,

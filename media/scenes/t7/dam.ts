@@ -37,11 +37,11 @@ const OPEN_SEC = 0.5;
 const FALL_SEC = 0.6;
 const GENERATE_SEC = 8.6;
 const SHINE_SEC = 12.6;
-/** Each block's position in the reservoir, and its kind and position after the lamp. */
+/** Each block's position in the reservoir, and its kind and position after the filament lamp. */
 const BLOCKS = [
   { start: { x: 215, y: 350 }, end: { x: 880, y: 236 }, kind: 'light' },
   { start: { x: 145, y: 350 }, end: { x: 1165, y: 236 }, kind: 'thermal' },
-  { start: { x: 75, y: 350 }, end: { x: 1190, y: 320 }, kind: 'light' },
+  { start: { x: 75, y: 350 }, end: { x: 1190, y: 320 }, kind: 'thermal' },
 ] as const;
 
 /** Draws the dam and its wheel `flowSec` after the water was released, and returns the wheel's angle. */
@@ -112,7 +112,7 @@ export const WATER_POWER: Chapter = {
     { speaker: 'jjirit', text: '떨어지는 물이 발전기를 돌려요.' },
     { speaker: 'degul', text: '에너지를 새로 만드나요?' },
     { speaker: 'jjirit', text: '아니요, 운동 에너지를 전기 에너지로 바꿔요.' },
-    { speaker: 'jjirit', text: '전선 끝 전등에서 빛에너지와 열에너지가 돼요.' },
+    { speaker: 'jjirit', text: '전선을 타고 가서 빛에너지와 열에너지가 돼요.' },
   ],
   sounds: [
     { name: 'pour', atSec: OPEN_SEC },
@@ -120,7 +120,7 @@ export const WATER_POWER: Chapter = {
     { name: 'zap', atSec: GENERATE_SEC },
     { name: 'sparkle', atSec: SHINE_SEC + 0.3 },
   ],
-  stillSec: 14.35,
+  stillSec: 10.4,
   draw(frame) {
     const { timeSec } = frame;
     const doubtSec = frame.getLineStart(1);

@@ -80,7 +80,7 @@ export const SUMMARY: Chapter = {
     { name: 'bell', atSec: NAMING_SEC + 0.4 },
     { name: 'celebrate', atSec: 10.8 },
   ],
-  stillSec: 10.7,
+  stillSec: 6.5,
   draw(frame) {
     const { timeSec } = frame;
     drawValley(frame);
@@ -89,6 +89,7 @@ export const SUMMARY: Chapter = {
       x: 130,
       y: GROUND_Y,
       size: 250,
+      hasWand: false,
       facing: 0.5,
       target: FAN,
       gesture: blendGestures(timeSec, [

@@ -8,6 +8,5 @@ import { BACK_TO_THE_SUN } from './sun';
 export const SCENE: Scene = {
   kind: 'lesson',
   music: 'breezy',
-  rateFactor: 31.5,
   chapters: [WAITING, DESCENDING, CLIMBING, WATER_POWER, BACK_TO_THE_SUN, SUMMARY],
 };

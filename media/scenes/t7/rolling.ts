@@ -32,7 +32,7 @@ import {
 } from './track';
 import {
   drawBall,
-  drawCounter,
+  drawBlockCounter,
   drawSite,
   drawSpeedArrow,
   SPEED_TAG,
@@ -102,7 +102,7 @@ export const WAITING: Chapter = {
       fromSec: 4,
     });
     drawLabel(frame, { text: '높이', tone: 'distance', x: 262, y: 520, fromSec: 4.3 });
-    drawCounter(
+    drawBlockCounter(
       frame,
       blendGestures(timeSec, [
         [4.4, 'point'],
@@ -159,7 +159,7 @@ export const DESCENDING: Chapter = {
       { curl: getProgress(timeSec, 0, 0.4), expression: 'cheer' },
     );
     drawSpeedArrow(frame, state);
-    drawCounter(
+    drawBlockCounter(
       frame,
       blendGestures(timeSec, [
         [3, 'point'],

@@ -38,10 +38,13 @@ const RAIN_SEC = 5.2;
 const FARM_SEC = 7;
 const EAT_SEC = 11.3;
 const RUN_SEC = 12.8;
+const STOP_SEC = 15.3;
 const RIVER = { x: 760, y: 545 };
 const RESERVOIR_Y = 300;
 const PADDY = { x: 280, y: 606 };
 const PLANT_OFFSETS = [-150, -10, 130];
+const RICE_EARS = PLANT_OFFSETS.map(offset => ({ x: PADDY.x + offset + 30, y: 330 }));
+const FARM_SUN = { x: 116, y: 140 };
 const EATER_X = 700;
 const FINISH_X = 1130;
 
@@ -141,19 +144,44 @@ function drawWaterCycle(frame: Frame): void {
   drawQuestionMark(frame, { x: 150, y: 220, fromSec: 0.5, toSec: VAPOR_SEC + 1 });
   drawLabel(frame, { text: '증발', x: RIVER.x - 40, y: 600, fromSec: VAPOR_SEC + 0.4 });
   drawHeadline(frame, '거꾸로 따라가 봐요', { toSec: VAPOR_SEC });
-  drawHeadline(frame, '태양이 올린 물', { tone: 'highlight', fromSec: VAPOR_SEC, toSec: FARM_SEC });
+  drawHeadline(frame, '태양이 물을 올렸어요', {
+    tone: 'highlight',
+    fromSec: VAPOR_SEC,
+    toSec: FARM_SEC,
+  });
+}
+
+/** One block is kinetic while Degul runs, and turns thermal when the run stops. */
+function drawFoodEnergy(frame: Frame): void {
+  RICE_EARS.forEach((ear, index) => {
+    const departSec = FARM_SEC + 0.4 + 0.3 * index;
+    const aboveEater = { x: EATER_X + 68 * (index - 1), y: 300 };
+    const aboveFinish = { ...aboveEater, x: aboveEater.x + FINISH_X - EATER_X };
+    drawBlockJourney(
+      frame,
+      [
+        [departSec, FARM_SUN, 'light'],
+        [departSec + 1.4, ear, 'light'],
+        [departSec + 2, ear, 'chemical'],
+        [EAT_SEC - 0.2, ear, 'chemical'],
+        [EAT_SEC + 0.8, aboveEater, 'chemical'],
+        [RUN_SEC, aboveEater, 'chemical'],
+        [STOP_SEC, aboveFinish, index === 0 ? 'kinetic' : 'thermal'],
+        [STOP_SEC + 0.4, aboveFinish, 'thermal'],
+      ],
+      { fromSec: departSec },
+    );
+  });
 }
 
 function drawFarm(frame: Frame): void {
   const { timeSec, context } = frame;
-  const sun = { x: 116, y: 140 };
-  const ears = PLANT_OFFSETS.map(offset => ({ x: PADDY.x + offset + 30, y: 330 }));
   const run = animateWalk(timeSec, [
     [RUN_SEC, EATER_X],
-    [RUN_SEC + 2, FINISH_X],
+    [STOP_SEC, FINISH_X],
   ]);
   drawBackground(frame, 'video/t7/valley');
-  drawSun(frame, sun, ears, FARM_SEC + 0.2);
+  drawSun(frame, FARM_SUN, RICE_EARS, FARM_SEC + 0.2);
   drawArtPart(context, ART, 'paddy', PADDY);
   PLANT_OFFSETS.forEach((offset, index) => {
     const growth = getProgress(timeSec, FARM_SEC + 0.4 + 0.3 * index, 1.6);
@@ -179,8 +207,8 @@ function drawFarm(frame: Frame): void {
     facing: animateValue(timeSec, [
       [RUN_SEC - 0.3, -0.4],
       [RUN_SEC, 1],
-      [RUN_SEC + 2, 1],
-      [RUN_SEC + 2.3, 0],
+      [STOP_SEC, 1],
+      [STOP_SEC + 0.3, 0],
     ]),
     isTalking: timeSec > EAT_SEC && remainder > 0,
     leftHand: {
@@ -189,32 +217,12 @@ function drawFarm(frame: Frame): void {
       shape: 'hold',
       weight: 1 - getProgress(timeSec, RUN_SEC - 0.4, 0.3),
     },
-    gesture: blendGestures(timeSec, [[RUN_SEC + 2.3, 'cheer']]),
+    gesture: blendGestures(timeSec, [[STOP_SEC + 0.3, 'cheer']]),
     sweat: getProgress(timeSec, RUN_SEC + 0.6, 0.5),
     drawHeld: () =>
       drawArt(context, 'labs/rice-ball', { ...riceBall, width: 110 * Math.sqrt(remainder) }),
   });
-  ears.forEach((ear, index) => {
-    const delaySec = 0.3 * index;
-    const carried = { x: EATER_X + 68 * (index - 1), y: 300 };
-    drawBlockJourney(
-      frame,
-      [
-        [FARM_SEC + 0.4 + delaySec, sun, 'light'],
-        [FARM_SEC + 1.8 + delaySec, ear, 'light'],
-        [FARM_SEC + 2.4 + delaySec, ear, 'chemical'],
-        [EAT_SEC - 0.2, ear, 'chemical'],
-        [EAT_SEC + 0.8, carried, 'chemical'],
-        [RUN_SEC, carried, 'chemical'],
-        [
-          RUN_SEC + 2,
-          { ...carried, x: carried.x + FINISH_X - EATER_X },
-          index === 0 ? 'kinetic' : 'thermal',
-        ],
-      ],
-      { fromSec: FARM_SEC + 0.4 + delaySec },
-    );
-  });
+  drawFoodEnergy(frame);
   drawEnergyChain(frame, [
     [FARM_SEC + 0.3, '빛', 'light'],
     [FARM_SEC + 2, '화학', 'chemical'],
@@ -229,7 +237,7 @@ export const BACK_TO_THE_SUN: Chapter = {
     { speaker: 'degul', text: '물은 누가 올려놓았죠?' },
     { speaker: 'owl', text: '태양이 증발시킨 물이 비로 내렸어요.' },
     { speaker: 'owl', text: '벼는 햇빛을 화학 에너지로 저장해요.', atSec: FARM_SEC },
-    { speaker: 'jjirit', text: '밥을 먹고 달리면 운동 에너지와 열에너지가 돼요.' },
+    { speaker: 'jjirit', text: '밥의 에너지는 운동 에너지와 열에너지가 돼요.' },
   ],
   sounds: [
     { name: 'rise', atSec: VAPOR_SEC },
@@ -238,6 +246,7 @@ export const BACK_TO_THE_SUN: Chapter = {
     { name: 'pop', atSec: EAT_SEC + 0.2 },
     { name: 'steps', atSec: RUN_SEC },
   ],
+  durationSec: 16.5,
   stillSec: 10.4,
   draw(frame) {
     drawShots(frame, [

@@ -56,6 +56,6 @@ export function drawSpeedArrow(frame: Frame, { x, speed }: RollState): void {
   drawArrow(frame, { ...tail, angle, length, thickness: 26, color: CLAY_COLORS.green });
 }
 
-export function drawCounter(frame: Frame, gesture: GestureWeights): void {
+export function drawBlockCounter(frame: Frame, gesture: GestureWeights): void {
   drawJjirit(frame, { x: 1090, y: GROUND_Y + 14, size: 200, facing: -0.5, target: TRAY, gesture });
 }

@@ -159,9 +159,9 @@ function drawHouses(frame: Frame): void {
 export const SAVING_AT_HOME: Chapter = {
   title: '똑똑하게 아끼기',
   lines: [
-    { speaker: 'jjirit', text: 'LED는 적은 전기 에너지로 똑같이 밝아요.' },
+    { speaker: 'jjirit', text: 'LED는 전기 에너지를 덜 써도 똑같이 밝아요.' },
     { speaker: 'owl', text: '벽을 감싸 열의 이동을 늦추는 게 단열이에요.', atSec: INSULATION_SEC },
-    { speaker: 'degul', text: '이불도 몸의 열이 천천히 나가게 할 뿐이에요!', atSec: BLANKET_SEC },
+    { speaker: 'degul', text: '이불도 몸의 열이 천천히 빠져나가게 해 줘요!', atSec: BLANKET_SEC },
   ],
   sounds: [
     { name: 'zap', atSec: 1.6 },

@@ -106,7 +106,7 @@ function drawMill(frame: Frame): void {
 export const ENDLESS_MILL: Chapter = {
   title: '혼자 도는 물레방아?',
   lines: [
-    { speaker: 'degul', text: '스스로 물을 퍼 올리면 영원히 돌겠죠?' },
+    { speaker: 'degul', text: '물레방아로 물을 퍼 올리면 영원히 돌겠죠?' },
     { speaker: 'jjirit', text: '마찰로 에너지가 자꾸 흩어져요.' },
     { speaker: 'owl', text: '에너지를 계속 받지 못하면 멈춰요.' },
     { speaker: 'degul', text: '영원히 도는 기계는 없군요!' },
@@ -174,7 +174,7 @@ export const ENDLESS_MILL: Chapter = {
         { size: 54 },
       );
     });
-    drawHeadline(frame, '영원히 돌까?', { toSec: frictionSec });
+    drawHeadline(frame, '영원히 돌까요?', { toSec: frictionSec });
     drawHeadline(frame, '마찰로 흩어져요', {
       tone: 'thermal',
       fromSec: frictionSec,

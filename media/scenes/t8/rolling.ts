@@ -3,62 +3,54 @@ import {
   animateValue,
   blendGestures,
   type Chapter,
-  COLORS,
   DIRECTIONS,
   drawArrow,
-  drawArtPart,
-  drawBlock,
   drawBlocks,
-  drawBlockTray,
   drawDegul,
-  drawDisc,
-  drawGlow,
-  drawGroup,
   drawHeadline,
   drawJjirit,
   drawLabel,
   drawOwl,
   drawPrediction,
-  drawText,
-  ENERGY_COLORS,
   type Frame,
   getDegulRadius,
-  getPopScale,
   getProgress,
-  getPulse,
-  getSlotPosition,
   mixValues,
   selectStep,
 } from '../../../scripts/video';
-import { drawVillage, GROUND_Y, MACHINES_ART } from './village';
+import { drawVillage, GROUND_Y } from './village';
 
-const DEGUL_SIZE = 270;
+export const DEGUL_SIZE = 270;
 const RADIUS = getDegulRadius(DEGUL_SIZE);
-const STOP_X = 840;
+export const STOP_X = 840;
 /** One full turn, so that Degul starts and stops upright. */
 const ROLL_LENGTH = 2 * Math.PI * RADIUS;
 const START_X = STOP_X - ROLL_LENGTH;
 const RUN_UP = { fromX: -110, toX: START_X, isRunning: true };
 const COAST_SEC = 1.4;
 const STOP_SEC = 7.2;
-const TRAY = { x: 640, y: 196, slotCount: 10, size: 62 };
-const OWL = { x: 1140, y: GROUND_Y, size: 250, facing: -0.5, hasWand: false };
-const WARMTH_COLOR = '#FF9A5C';
-const COUNT_SEC = 8.2;
-const COUNT_INTERVAL_SEC = 0.16;
-/** Where and when the search finds each block: in the ground, in the ball and in the air. */
-const FINDS = [
-  ...[250, 360, 470, 580, 690].map((x, index) => ({
-    x,
-    y: GROUND_Y - 6,
-    atSec: 0.6 + 0.33 * index,
-  })),
-  { x: STOP_X - 112, y: 452, atSec: 2.5 },
-  { x: STOP_X + 112, y: 452, atSec: 2.7 },
-  { x: 690, y: 340, atSec: 3.4 },
-  { x: 570, y: 390, atSec: 3.8 },
-  { x: 450, y: 330, atSec: 4.2 },
-];
+export const TRAY = { x: 640, y: 196, slotCount: 10, size: 62 };
+const TRAY_BELOW_CHOICES = { x: 390, y: 300 };
+export const OWL = { x: 1140, y: GROUND_Y, size: 250, facing: -0.5, hasWand: false };
+
+/** Draws the forces on the ball at `x`. Drag shrinks with `speedFraction`; friction stays constant. */
+function drawResistance(frame: Frame, x: number, speedFraction: number): void {
+  const friction = { fromSec: frame.getLineStart(1), toSec: STOP_SEC };
+  const drag = { fromSec: friction.fromSec + 0.4, toSec: STOP_SEC - 1.2 };
+  const dragLength = 150 * speedFraction;
+  const angle = DIRECTIONS.left;
+  drawArrow(frame, { ...friction, angle, x: x - 20, y: GROUND_Y, length: 150 });
+  drawArrow(frame, {
+    ...drag,
+    angle,
+    x: x + RADIUS + 6 + dragLength,
+    y: 480,
+    length: dragLength,
+    thickness: 26,
+  });
+  drawLabel(frame, { ...friction, text: '마찰', tone: 'force', x: x - 250, y: 620 });
+  drawLabel(frame, { ...drag, text: '공기의 저항', tone: 'force', x: x + 110, y: 336 });
+}
 
 export const ROLLING_TO_A_STOP: Chapter = {
   title: '멈춰 버린 데굴이',
@@ -73,7 +65,7 @@ export const ROLLING_TO_A_STOP: Chapter = {
     { name: 'pop', lineIndex: 1, atSec: 0.2 },
     { name: 'fall', atSec: STOP_SEC - 0.4 },
   ],
-  stillSec: 4.4,
+  stillSec: COAST_SEC,
   draw(frame) {
     const { timeSec } = frame;
     const frictionSec = frame.getLineStart(1);
@@ -119,41 +111,12 @@ export const ROLLING_TO_A_STOP: Chapter = {
         [questionSec, 'think'],
       ]),
     });
-    const resistance = { angle: DIRECTIONS.left, toSec: STOP_SEC };
-    drawArrow(frame, { ...resistance, x: x - 20, y: GROUND_Y, length: 150, fromSec: frictionSec });
-    drawArrow(frame, {
-      ...resistance,
-      x: x + RADIUS + 86,
-      y: 480,
-      length: 80,
-      thickness: 26,
-      fromSec: frictionSec + 0.8,
-    });
-    drawLabel(frame, {
-      text: '마찰',
-      tone: 'force',
-      x: x - 250,
-      y: 620,
-      fromSec: frictionSec,
-      toSec: STOP_SEC,
-    });
-    drawLabel(frame, {
-      text: '공기의 저항',
-      tone: 'force',
-      x: x + 110,
-      y: 336,
-      fromSec: frictionSec + 0.8,
-      toSec: STOP_SEC,
-    });
+    drawResistance(frame, x, Math.sqrt(1 - progress));
     drawBlocks(frame, {
       ...TRAY,
-      y: animateValue(timeSec, [
-        [questionSec - 0.5, TRAY.y],
-        [questionSec, 300],
-      ]),
-      x: animateValue(timeSec, [
-        [questionSec - 0.5, TRAY.x],
-        [questionSec, 390],
+      ...animateFields(timeSec, [
+        [questionSec - 0.5, { x: TRAY.x, y: TRAY.y }],
+        [questionSec, TRAY_BELOW_CHOICES],
       ]),
       amounts: [['kinetic', TRAY.slotCount * (1 - progress)]],
     });
@@ -162,103 +125,5 @@ export const ROLLING_TO_A_STOP: Chapter = {
       question: '에너지가 사라졌을까요?',
       choices: ['사라졌어요', '어딘가에 있어요'],
     });
-  },
-};
-
-function drawSearcher(frame: Frame): void {
-  const { timeSec } = frame;
-  const path = animateFields(timeSec, [
-    [0.3, { x: 110, jump: 0, lensAngle: 0.9 }],
-    [2.2, { x: 580, jump: 0, lensAngle: 0.9 }, 'linear'],
-    [2.7, { x: 590, jump: 0, lensAngle: 0 }],
-    [3.3, { x: 480, jump: 70, lensAngle: -0.6 }],
-    [4.3, { x: 240, jump: 70, lensAngle: -0.6 }],
-    [5.2, { x: 120, jump: 0, lensAngle: -0.9 }],
-  ]);
-  drawJjirit(frame, {
-    x: path.x,
-    y: GROUND_Y - 30,
-    jump: path.jump,
-    facing: 0.7,
-    rightHand: { x: path.x + 116, y: GROUND_Y - 130 - path.jump },
-    drawHeld: ({ rightHand }) =>
-      drawArtPart(frame.context, MACHINES_ART, 'magnifier', {
-        ...rightHand,
-        rotation: path.lensAngle,
-      }),
-  });
-}
-
-export const FINDING_THE_BLOCKS: Chapter = {
-  title: '블록을 찾아라',
-  lines: [
-    { speaker: 'jjirit', text: '찾았다! 바닥과 공과 공기가 조금 따뜻해요.' },
-    { speaker: 'jjirit', text: '열에너지로 바뀌어 흩어진 거예요.' },
-    { speaker: 'degul', text: '모두 세면 10개, 처음과 같아요!' },
-  ],
-  durationSec: 12.8,
-  sounds: [
-    ...FINDS.map(({ atSec }) => ({ name: 'pop' as const, atSec })),
-    { name: 'rise', atSec: COUNT_SEC },
-    { name: 'correct', atSec: 10.4 },
-  ],
-  stillSec: 7,
-  draw(frame) {
-    const { timeSec } = frame;
-    const spreadSec = frame.getLineStart(1);
-    drawVillage(frame);
-    FINDS.forEach(({ atSec, ...find }) =>
-      drawGlow(frame, {
-        ...find,
-        radius: 84,
-        color: WARMTH_COLOR,
-        opacity: 0.8 * getProgress(timeSec, atSec, 0.4),
-      }),
-    );
-    drawDegul(frame, {
-      x: STOP_X,
-      y: GROUND_Y,
-      size: DEGUL_SIZE,
-      facing: -0.4,
-      gesture: blendGestures(timeSec, [[10.3, 'cheer']]),
-      expression: selectStep(timeSec, [
-        [0, 'think'],
-        [2.4, 'surprised'],
-        [spreadSec + 1, 'happy'],
-      ]),
-    });
-    drawOwl(frame, { ...OWL, gesture: blendGestures(timeSec, [[10.4, 'cheer']]) });
-    drawSearcher(frame);
-    drawBlockTray(frame, TRAY);
-    // The blocks stay where they were found; the tray only tallies them.
-    FINDS.forEach(({ atSec, ...find }, index) => {
-      const tallySec = COUNT_SEC + COUNT_INTERVAL_SEC * index;
-      const size = TRAY.size * (1 + 0.35 * getPulse(timeSec, tallySec, 0.3));
-      drawBlock(frame, { ...find, kind: 'thermal', size, fromSec: atSec });
-      drawGroup(
-        frame,
-        { ...getSlotPosition(TRAY, index), scale: getPopScale(frame, { fromSec: tallySec }) },
-        () => {
-          drawDisc(frame, { x: 0, y: 0, radius: 32, color: ENERGY_COLORS.thermal });
-          drawText(frame, { text: `${index + 1}`, color: COLORS.textInverse });
-        },
-      );
-    });
-    drawLabel(frame, { text: '바닥', x: 470, y: 520, fromSec: spreadSec, toSec: COUNT_SEC });
-    drawLabel(frame, {
-      text: '공',
-      x: STOP_X + 160,
-      y: 350,
-      fromSec: spreadSec + 0.2,
-      toSec: COUNT_SEC,
-    });
-    drawLabel(frame, { text: '공기', x: 570, y: 302, fromSec: spreadSec + 0.4, toSec: COUNT_SEC });
-    drawHeadline(frame, '아주 조금 따뜻해요', { toSec: spreadSec });
-    drawHeadline(frame, '열에너지로 흩어졌어요', {
-      tone: 'thermal',
-      fromSec: spreadSec,
-      toSec: COUNT_SEC + 1.4,
-    });
-    drawHeadline(frame, '전체 양은 그대로!', { tone: 'highlight', fromSec: COUNT_SEC + 1.4 });
   },
 };

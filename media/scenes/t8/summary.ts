@@ -25,6 +25,13 @@ import { drawVillage, GROUND_Y, HOMES_ART } from './village';
 const HOME = { x: 640, y: GROUND_Y - 6 };
 const SWITCH = { x: 672, y: 450 };
 const SPARE_LAMP = { x: 900, y: 316 };
+/** Relative to `HOME`. */
+const SPARE_ROOM_CORNERS = [
+  { x: 78, y: 0 },
+  { x: 78, y: -424 },
+  { x: 480, y: -340 },
+  { x: 480, y: 0 },
+];
 const SWITCH_SEC = 8.6;
 
 function drawCeilingLamp(frame: Frame, lamp: Point, brightness: number): void {
@@ -47,12 +54,7 @@ function drawSpareRoom(frame: Frame): void {
     const { context } = frame;
     context.fillStyle = COLORS.text;
     context.beginPath();
-    [
-      [78, 0],
-      [78, -424],
-      [480, -340],
-      [480, 0],
-    ].forEach(([x, y]) => context.lineTo(x!, y!));
+    SPARE_ROOM_CORNERS.forEach(({ x, y }) => context.lineTo(x, y));
     context.fill();
   });
 }
