@@ -27,6 +27,7 @@ export const BOOKS = [
   { groupId: 'red-book', x: -50, y: -30, rotation: -0.08 },
   { groupId: 'blue-book', x: 48, y: -24, rotation: 0.1 },
 ];
+export const WALL_SHOT = { x: 850, y: 370, zoom: 1.4 };
 export const PUSH_DURATION_SEC = 2.8;
 const DEGUL_SIZE = 320;
 const PUSH_DISTANCE = 0.62 * DEGUL_SIZE;
@@ -82,12 +83,12 @@ export function drawWallPush(frame: Frame, startSec: number): void {
 }
 
 export function drawBoxPush(frame: Frame, startSec: number): void {
-  const standOff = 2 * BOX.halfWidth + PUSH_DISTANCE;
+  const frontOffset = 2 * BOX.halfWidth + PUSH_DISTANCE;
   const walk = animateWalk(frame.timeSec, [
-    [startSec, TAPE_XS[0] - standOff],
-    [startSec + PUSH_DURATION_SEC, TAPE_XS[1] - standOff],
+    [startSec, TAPE_XS[0] - frontOffset],
+    [startSec + PUSH_DURATION_SEC, TAPE_XS[1] - frontOffset],
   ]);
-  const frontX = walk.x + standOff;
+  const frontX = walk.x + frontOffset;
   const box = { x: frontX - BOX.halfWidth, y: FLOOR_Y };
   const contact = { x: box.x - BOX.halfWidth, y: FLOOR_Y - 82 };
   const lineY = FLOOR_Y + 44;
@@ -121,20 +122,20 @@ export function drawBoxHold(frame: Frame, startSec: number): void {
   const box = HELD_BOX;
   drawGroundShadow(frame, { x: box.x, y: FLOOR_Y, width: 2 * BOX.halfWidth, elevation: 200 });
   drawDegul(frame, {
-    x: box.x - 245,
+    x: box.x - 235,
     y: FLOOR_Y,
     size: DEGUL_SIZE,
     facing: 0.8,
     expression: fatigue > 0.5 ? 'strain' : 'focus',
     sweat: fatigue,
     lean: -0.05 + 0.015 * fatigue * getWave(frame.timeSec, 0.3),
-    leftHand: { x: box.x - 90, y: box.y, shape: 'hold' },
-    rightHand: { x: box.x + 10, y: box.y, shape: 'hold' },
+    leftHand: { x: box.x - 60, y: box.y, shape: 'hold' },
+    rightHand: { x: box.x + 40, y: box.y, shape: 'hold' },
     drawHeld: () => drawBox(frame, box),
   });
   drawArrow(frame, {
-    x: box.x + 92,
-    y: box.y - 30,
+    x: box.x,
+    y: box.y - 34,
     angle: DIRECTIONS.up,
     length: ARROW_LENGTH,
     fromSec: startSec,

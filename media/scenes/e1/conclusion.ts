@@ -10,18 +10,26 @@ import {
   drawShots,
   type Frame,
 } from '../../../scripts/video';
-import { drawBoxPush, drawHallway, drawWallPush, FLOOR_Y, PUSH_DURATION_SEC } from './apparatus';
+import {
+  drawBoxPush,
+  drawHallway,
+  drawWallPush,
+  FLOOR_Y,
+  PUSH_DURATION_SEC,
+  WALL_SHOT,
+} from './apparatus';
 import { drawTrials, INSET, TRIALS } from './trials';
 
 const PUSH_SEC = 0.6;
 const ARRIVAL_SEC = PUSH_SEC + PUSH_DURATION_SEC;
+const VERDICT_SEC = 2.4;
 const MOVING_TRIAL_INDEX = 1;
 
 export const RESULT: Chapter = {
   title: '결과',
   lines: [{ speaker: 'degul', text: '상자를 밀 때만 물체가 움직였어요!' }],
   durationSec: 5.5,
-  sounds: [{ name: 'correct', atSec: 2.4 }],
+  sounds: [{ name: 'correct', atSec: VERDICT_SEC }],
   draw(frame) {
     drawTrials(frame, PUSH_SEC);
     TRIALS.forEach(({ x }, index) => {
@@ -29,9 +37,9 @@ export const RESULT: Chapter = {
         index === MOVING_TRIAL_INDEX
           ? ({ text: '움직였어요!', tone: 'success' } as const)
           : { text: '그대로' };
-      drawLabel(frame, { ...verdict, x, y: INSET.y + INSET.height / 2 + 10, fromSec: 2.4 });
+      drawLabel(frame, { ...verdict, x, y: INSET.y + INSET.height / 2 + 10, fromSec: VERDICT_SEC });
     });
-    drawHeadline(frame, '물체가 움직인 때는?');
+    drawHeadline(frame, '언제 물체가 움직였나요?');
   },
 };
 
@@ -47,8 +55,7 @@ function drawWorkShot(frame: Frame, toSec: number): void {
   drawBlock(frame, { kind: 'work', x: 810, y: 310, size: 110, fromSec: ARRIVAL_SEC });
   drawFormula(frame, {
     terms: [
-      { text: '힘의 방향', tone: 'force' },
-      '으로',
+      { text: '힘의 방향으로', tone: 'force' },
       { text: '움직이면', tone: 'distance' },
       { text: '일!', tone: 'work' },
     ],
@@ -57,7 +64,7 @@ function drawWorkShot(frame: Frame, toSec: number): void {
 }
 
 function drawFatigueShot(frame: Frame, fromSec: number): void {
-  applyCamera(frame, { x: 850, y: 370, zoom: 1.4 });
+  applyCamera(frame, WALL_SHOT);
   drawHallway(frame);
   drawWallPush(frame, 0);
   drawFormula(frame, { terms: ['벽에 한', { text: '일', tone: 'work' }, '= 0'], fromSec });

@@ -3,11 +3,11 @@ import {
   blendGestures,
   type Chapter,
   drawAdult,
+  drawArt,
   drawDegul,
   drawMaterials,
   drawPrediction,
   drawSafetyCard,
-  drawArt,
 } from '../../../scripts/video';
 import { BOOKS, drawBox, drawHallway, drawPart, FLOOR_Y } from './apparatus';
 import { drawTrials } from './trials';
@@ -30,27 +30,28 @@ export const SAFETY: Chapter = {
     const ruleSec = frame.getLineStart(1);
     const walk = animateWalk(timeSec, [
       [0, -40],
-      [1.6, 190],
+      [1.6, 160],
     ]);
+    const box = { x: walk.x + 168, y: FLOOR_Y - 16, scale: 0.66 };
     drawHallway(frame);
     drawAdult(frame, {
-      x: 480,
+      x: 512,
       y: FLOOR_Y + 40,
       variant: 'helper',
       facing: -0.4,
       gesture: blendGestures(timeSec, [
-        [1.8, 'thumbUp'],
-        [ruleSec, 'present'],
-        [9, 'thumbUp'],
+        [1.8, 'wave'],
+        [ruleSec, 'rest'],
       ]),
     });
     drawDegul(frame, {
       ...walk,
       y: FLOOR_Y + 50,
-      size: 250,
+      size: 255,
       facing: 0.5,
-      gesture: 'carry',
-      drawHeld: ({ headTop }) => drawBox(frame, { ...headTop, scale: 0.8 }),
+      leftHand: { x: box.x - 54, y: box.y, shape: 'hold' },
+      rightHand: { x: box.x + 40, y: box.y, shape: 'hold' },
+      drawHeld: () => drawBox(frame, box),
     });
     drawSafetyCard(frame, {
       adultRole: 'none',

@@ -30,6 +30,7 @@ import {
   PUSH_DURATION_SEC,
   START_BOX,
   TAPE_XS,
+  WALL_SHOT,
   WALL_X,
 } from './apparatus';
 
@@ -56,7 +57,7 @@ export const WALL_PUSH: Chapter = {
     { name: 'bell', atSec: COUNT_END_SEC },
   ],
   draw(frame) {
-    applyCamera(frame, { x: 850, y: 370, zoom: 1.4 });
+    applyCamera(frame, WALL_SHOT);
     drawHallway(frame);
     drawWallPush(frame, EFFORT_SEC);
     drawCount(frame, { x: 500, y: 400 });
@@ -72,8 +73,8 @@ export const WALL_PUSH: Chapter = {
 };
 
 const BOOK_SECS = [1.1, 2.3];
-const TAPE_SECS = [4.6, 7];
-const RULER_SEC = 5.4;
+const TAPE_SECS = [4.8, 7.8];
+const RULER_SEC = 5.8;
 const PLACING = { away: { x: 30, y: -520 }, hand: { size: 110, armAngle: -0.9 } };
 const BOOK_PLACEMENTS = BOOKS.map(({ x, y }, index) => ({
   ...PLACING,
@@ -86,7 +87,7 @@ export const SETTING_UP: Chapter = {
   title: '상자 준비하기',
   lines: [
     { speaker: 'degul', text: '상자에 책 두 권을 넣어요.' },
-    { speaker: 'degul', text: '상자 앞과 50 cm 떨어진 곳에 테이프를 붙여요.' },
+    { speaker: 'degul', text: '테이프를 상자 앞에 하나, 50 cm 더 가서 하나 붙여요.' },
   ],
   sounds: [...BOOK_SECS, ...TAPE_SECS].map(atSec => ({ name: 'place', atSec })),
   draw(frame) {
@@ -163,13 +164,13 @@ export const BOX_HOLD: Chapter = {
     { name: 'bell', atSec: COUNT_END_SEC },
   ],
   draw(frame) {
-    applyCamera(frame, { x: 610, y: 380, zoom: 1.3 });
+    applyCamera(frame, { x: 600, y: 380, zoom: 1.25 });
     drawHallway(frame);
     drawGuideLine(frame, { from: HELD_BOX, to: { x: 1060, y: HELD_BOX.y }, fromSec: 1.5 });
     drawBoxHold(frame, EFFORT_SEC);
-    drawCount(frame, { x: 205, y: 420 });
-    drawLabel(frame, { text: '받치는 힘', tone: 'force', x: 980, y: 300, fromSec: 1.2 });
-    drawLabel(frame, { text: '높이는 그대로', x: 960, y: HELD_BOX.y + 50, fromSec: 3 });
+    drawCount(frame, { x: 200, y: 430 });
+    drawLabel(frame, { text: '받치는 힘', tone: 'force', x: 930, y: 270, fromSec: 1.2 });
+    drawLabel(frame, { text: '높이는 그대로', x: 950, y: HELD_BOX.y + 50, fromSec: 3 });
     drawStepBanner(frame, 5, '10초 동안 가만히 들고 있어요');
   },
 };

@@ -39,14 +39,17 @@ export function drawPlates(frame: Frame): void {
   [BARE, WRAPPED].forEach(position => drawPart(frame, 'plate', position));
 }
 
-/** The cube's volume and the puddle's area both follow `melted`, from 0 to 1. */
-export function drawIce(frame: Frame, position: Point, melted: number): void {
+/**
+ * The cube's volume follows `melted` and the puddle's area follows `water`. Both are fractions of
+ * the whole cube, and they differ once water has been scooped out.
+ */
+export function drawIce(frame: Frame, position: Point, melted: number, water = melted): void {
   const center = offsetPoint(position, ICE_CENTER);
-  if (melted > 0) {
+  if (water > 0) {
     drawPart(frame, 'puddle', {
       ...center,
-      scale: Math.sqrt(ICE_FOOTPRINT + melted),
-      opacity: Math.min(1, 12 * melted),
+      scale: Math.sqrt(ICE_FOOTPRINT + water),
+      opacity: Math.min(1, 12 * water),
     });
   }
   drawPart(frame, 'ice', { ...center, scale: Math.cbrt(1 - melted), rotation: 0.25 * melted });

@@ -1,6 +1,7 @@
 import type { Scene } from '../../../scripts/video';
-import { PRINCIPLE, RESULT } from './conclusion';
 import { MATERIALS, PREDICTION, SAFETY } from './introduction';
+import { PRINCIPLE } from './principle';
+import { RESULT } from './result';
 import { BAGGING, UNWRAPPING, WAITING, WRAPPING } from './steps';
 
 export const SCENE: Scene = {

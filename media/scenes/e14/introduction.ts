@@ -4,21 +4,21 @@ import {
   drawAdult,
   drawDegul,
   drawGroup,
+  drawHeadline,
   drawLabel,
   drawMaterials,
   drawPrediction,
-  drawQuestionMark,
   drawSafetyCard,
   type Frame,
   getProgress,
   getWave,
 } from '../../../scripts/video';
+import { drawPlacedChoices } from '../shared/placedChoices';
 import {
   BARE,
   drawBag,
   drawBaggedIce,
   drawPart,
-  drawPlates,
   drawTablecloth,
   drawWinterRoom,
   ROOM_FLOOR_Y,
@@ -134,21 +134,30 @@ export const MATERIALS: Chapter = {
 
 const QUESTION = '이불을 덮은 얼음이 더 빨리 녹을까요?';
 const PEEK_SEC = 1.2;
+/** Moves the plates to the left, which leaves the right for the choices. */
+const PLATES_PLACEMENT = { x: -76, y: 60, scale: 0.76 };
+const CHOICES = ['더 빨리 녹아요', '똑같이 녹아요', '더 천천히 녹아요'];
 
 export const PREDICTION: Chapter = {
   title: '예상하기',
-  lines: [{ speaker: 'owl', text: QUESTION, isPrediction: true }],
-  stillSec: PEEK_SEC + 0.7,
+  lines: [
+    { speaker: 'degul', text: '수건이 이불이에요.' },
+    { speaker: 'owl', text: QUESTION, isPrediction: true },
+  ],
   draw(frame) {
-    drawPlates(frame);
-    drawBaggedIce(frame, BARE);
-    drawBundle(frame, WRAPPED, getProgress(frame.timeSec, PEEK_SEC, 0.6));
-    drawQuestionMark(frame, { x: 1180, y: 380, fromSec: 2 });
-    drawLabel(frame, { text: '그냥 둔 얼음', x: BARE.x + 40, y: 606, fromSec: 0.4 });
-    drawLabel(frame, { text: '이불 덮은 얼음', x: WRAPPED.x, y: 606, fromSec: 0.4 });
-    drawPrediction(frame, {
-      question: QUESTION,
-      choices: ['더 빨리 녹아요', '똑같이 녹아요', '더 천천히 녹아요'],
+    drawTablecloth(frame);
+    drawGroup(frame, PLATES_PLACEMENT, () => {
+      [BARE, WRAPPED].forEach(position => drawPart(frame, 'plate', position));
+      drawBaggedIce(frame, BARE);
+      drawBundle(frame, WRAPPED, getProgress(frame.timeSec, PEEK_SEC, 0.6));
     });
+    drawLabel(frame, { text: '그냥 둔 얼음', x: 212, y: 570, fromSec: 0.4 });
+    drawLabel(frame, { text: '이불 덮은 얼음', x: 608, y: 570, fromSec: 0.4 });
+    drawHeadline(frame, '수건 이불 속에 얼음이 있어요', { toSec: frame.getLineStart(1) - 0.1 });
+    drawPlacedChoices(
+      frame,
+      CHOICES.map((text, index) => ({ text, x: 1030, y: 260 + 112 * index })),
+    );
+    drawPrediction(frame, { question: QUESTION, choices: [] });
   },
 };

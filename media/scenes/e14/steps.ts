@@ -86,8 +86,9 @@ const WRAP_SEC = 0.3;
 
 export const WRAPPING: Chapter = {
   title: '이불 덮기',
-  lines: [{ speaker: 'degul', text: '하나만 수건 이불로 꼭 감싸요.' }],
+  lines: [{ speaker: 'degul', text: '하나만 수건으로 꼭 감싸요.' }],
   durationSec: 5,
+  stillSec: 1.3,
   sounds: FOLD_START_SECS.map(atSec => ({ name: 'whoosh', atSec: WRAP_SEC + atSec })),
   draw(frame) {
     drawTablecloth(frame);

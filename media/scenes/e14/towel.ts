@@ -99,5 +99,6 @@ export function drawBundle(frame: Frame, position: Point, cutaway = 0, melted = 
   drawGroup(frame, { opacity: cutaway }, () => {
     drawPart(frame, 'cutaway', position);
     drawIce(frame, position, melted);
+    drawPart(frame, 'cutaway-cloth', position);
   });
 }

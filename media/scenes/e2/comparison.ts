@@ -1,30 +1,39 @@
 import { CLAY_COLORS, type Frame } from '../../../scripts/video';
-import { drawInset, drawInsetBackdrop } from '../shared/inset';
-import { drawStudy, drawWorkBlocks, HEAVY, HIGH } from './apparatus';
-import { BLOCK_X, drawLift, getLevel } from './lifting';
+import { drawInset, drawInsetBackdrop, type InsetOptions } from '../shared/inset';
+import { drawStudy, HEAVY, HIGH, type Lift } from './apparatus';
+import { drawLift } from './lifting';
 
 export const LANES = [
   { lift: HEAVY, name: '두 병을 50 cm', x: 326 },
   { lift: HIGH, name: '한 병을 1 m', x: 954 },
 ];
-export const INSET = { y: 372, width: 592, height: 420 };
-const LIFT_CAMERA = { x: 470, y: 410, zoom: 0.76 };
-const BLOCKS_CAMERA = { x: 596, y: 372, zoom: 0.62 };
+export const RESULT_INSET = {
+  y: 372,
+  width: 592,
+  height: 420,
+  camera: { x: 596, y: 372, zoom: 0.62 },
+};
+/** Leaves room above for a question of two lines. */
+export const PREDICTION_INSET = {
+  y: 404,
+  width: 592,
+  height: 340,
+  camera: { x: 490, y: 390, zoom: 0.64 },
+};
 
-/** Plays both lifts side by side, with their blocks of work if `hasBlocks` is set. */
-export function drawComparison(frame: Frame, hasBlocks: boolean): void {
+/** Plays both lifts side by side. `drawExtras` adds to each lane in scene coordinates. */
+export function drawComparison(
+  frame: Frame,
+  inset: Omit<InsetOptions, 'x'>,
+  drawExtras?: (lift: Lift) => void,
+): void {
   drawStudy(frame);
   drawInsetBackdrop(frame, CLAY_COLORS.blue);
   for (const { lift, x } of LANES) {
-    drawInset(frame, { ...INSET, x, camera: hasBlocks ? BLOCKS_CAMERA : LIFT_CAMERA }, () => {
+    drawInset(frame, { ...inset, x }, () => {
       drawStudy(frame);
       drawLift(frame, lift);
-      drawWorkBlocks(
-        frame,
-        lift.bottleCount,
-        BLOCK_X,
-        hasBlocks ? getLevel(frame.timeSec, lift) : 0,
-      );
+      drawExtras?.(lift);
     });
   }
 }

@@ -1,6 +1,7 @@
 import type { Scene } from '../../../scripts/video';
-import { PRINCIPLE, RESULT } from './conclusion';
 import { MATERIALS, PREDICTION, SAFETY } from './introduction';
+import { PRINCIPLE } from './principle';
+import { RESULT } from './result';
 import { HEAVY_LIFT, HIGH_LIFT, MARKING, UNIT_LIFT } from './steps';
 
 export const SCENE: Scene = {

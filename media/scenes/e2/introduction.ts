@@ -3,15 +3,16 @@ import {
   type Chapter,
   drawAdult,
   drawDegul,
-  drawLabel,
+  drawHeadline,
   drawMaterials,
   drawPrediction,
   drawSafetyCard,
   type Frame,
   getProgress,
 } from '../../../scripts/video';
+import { drawPlacedChoices } from '../shared/placedChoices';
 import { drawBag, drawPart, drawRaisedBag, drawStudy, FLOOR_Y, getHandle } from './apparatus';
-import { drawComparison, LANES } from './comparison';
+import { drawComparison, LANES, PREDICTION_INSET } from './comparison';
 
 export const SAFETY: Chapter = {
   title: '안전 약속',
@@ -93,29 +94,24 @@ export const MATERIALS: Chapter = {
 };
 
 const CHOICES_Y = 596;
+const CONDITION = '두 병을 50 cm 들 때와 한 병을 1 m 들 때,';
+const QUESTION = '어느 쪽이 일을 더 많이 할까요?';
 
 export const PREDICTION: Chapter = {
   title: '예상하기',
   lines: [
-    { speaker: 'owl', text: '두 병을 50 cm 들 때와 한 병을 1 m 들 때,' },
-    { speaker: 'owl', text: '어느 쪽이 일을 더 많이 할까요?', isPrediction: true },
+    { speaker: 'owl', text: CONDITION },
+    { speaker: 'owl', text: QUESTION, isPrediction: true },
   ],
   sounds: [{ name: 'rise', atSec: 1 }],
   draw(frame) {
-    drawComparison(frame, false);
-    LANES.forEach(({ name, x }) =>
-      drawLabel(frame, {
-        text: name,
-        x,
-        y: CHOICES_Y,
-        tone: 'highlight',
-        toSec: frame.getLineStart(1) + 0.3,
-      }),
-    );
-    drawPrediction(frame, {
-      question: '어느 쪽이 일을 더 많이 할까요?',
-      choices: ['두 병을 50 cm', '한 병을 1 m', '둘이 같아요'],
-      choicesY: CHOICES_Y,
-    });
+    drawComparison(frame, PREDICTION_INSET);
+    drawPlacedChoices(frame, [
+      { text: LANES[0]!.name, x: 270, y: CHOICES_Y, fromSec: 0.3 },
+      { text: LANES[1]!.name, x: 1000, y: CHOICES_Y, fromSec: 2.8 },
+      { text: '둘이 같아요', x: 640, y: CHOICES_Y },
+    ]);
+    drawHeadline(frame, '두 가지 방법으로 들어요', { toSec: frame.getLineStart(1) - 0.2 });
+    drawPrediction(frame, { question: `${CONDITION}\n${QUESTION}`, choices: [] });
   },
 };

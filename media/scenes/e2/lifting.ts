@@ -39,6 +39,23 @@ export function getLevel(timeSec: number, lift: Lift): number {
   ]);
 }
 
+export function drawLiftDistance(frame: Frame, x: number, level: number): void {
+  drawDistanceLine(frame, {
+    from: { x, y: FLOOR_Y },
+    to: { x, y: Math.min(FLOOR_Y, getLevelY(level) + 12) },
+  });
+}
+
+export function drawLiftForce(frame: Frame, bottleCount: number, x: number, level: number): void {
+  drawArrow(frame, {
+    x,
+    y: getLevelY(level) - 24,
+    angle: DIRECTIONS.up,
+    length: bottleCount * ARROW_LENGTH_PER_BOTTLE,
+    fromSec: LIFT_SEC - 0.2,
+  });
+}
+
 /** Draws 데굴이 raising the bag until its base is level with a sticker. */
 export function drawLift(frame: Frame, lift: Lift): void {
   const { timeSec } = frame;
@@ -51,10 +68,7 @@ export function drawLift(frame: Frame, lift: Lift): void {
     drawGuideLine(frame, { from: { x: BAG_X - 90, y }, to: { x: LEVEL_END_X, y } });
     drawPart(frame, 'sticker', { x: STICKER_X, y });
   });
-  drawDistanceLine(frame, {
-    from: { x: BAG_X, y: FLOOR_Y },
-    to: { x: BAG_X, y: Math.min(FLOOR_Y, getLevelY(level) + 12) },
-  });
+  drawLiftDistance(frame, BAG_X, level);
   drawDegul(frame, {
     ...DEGUL,
     expression: isStraining ? 'strain' : 'happy',
@@ -63,11 +77,5 @@ export function drawLift(frame: Frame, lift: Lift): void {
     rightHand: { ...handle, y: handle.y - 8, weight: getProgress(timeSec, 0.3, 0.6) },
     drawHeld: () => drawRaisedBag(frame, bottleCount, BAG_X, level),
   });
-  drawArrow(frame, {
-    x: ARROW_X,
-    y: getLevelY(level) - 24,
-    angle: DIRECTIONS.up,
-    length: bottleCount * ARROW_LENGTH_PER_BOTTLE,
-    fromSec: LIFT_SEC - 0.2,
-  });
+  drawLiftForce(frame, bottleCount, ARROW_X, level);
 }

@@ -148,7 +148,7 @@ function createLiftChapter(
 
 export const UNIT_LIFT = createLiftChapter(UNIT, 2, '한 병을 50 cm 들기', [
   '한 병을 넣고, 가방 밑을 첫 스티커까지 올려요.',
-  '이만큼의 일이 블록 한 개예요.',
+  '이만큼 한 일을 블록 한 개로 세어요.',
 ]);
 
 export const HEAVY_LIFT: Chapter = {

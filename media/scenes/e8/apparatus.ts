@@ -28,7 +28,7 @@ const BEAM_OUTLINE = [
   { x: -564, y: -420 },
 ];
 const CUTAWAY_INSET = 20;
-const CUTAWAY_HEIGHT = 186;
+export const CUTAWAY_HEIGHT = 186;
 
 export const CUPS = [
   { paper: 'black', paperColor: '#34324A', x: 450, y: TABLE_Y, side: -1 },
@@ -70,6 +70,10 @@ export function drawBareCup(frame: Frame, placement: ClayPlacement): void {
   ['cup-back', 'cup-front'].forEach(groupId => drawPart(frame, groupId, placement));
 }
 
+export function drawCupShadow(frame: Frame, cup: Cup): void {
+  drawGroundShadow(frame, { x: cup.x + 24, y: cup.y, width: 2.4 * CUP.bottomRadius });
+}
+
 export interface CupOptions {
   hasLid?: boolean;
   /** The opacity of the view through the paper. */
@@ -79,7 +83,7 @@ export interface CupOptions {
 
 export function drawCup(frame: Frame, cup: Cup, options: CupOptions = {}): void {
   const { hasLid = false, cutaway = 0, waterDepth = WATER_DEPTH } = options;
-  drawGroundShadow(frame, { x: cup.x + 24, y: cup.y, width: 2.4 * CUP.bottomRadius });
+  drawCupShadow(frame, cup);
   drawGroup(frame, cup, () => {
     drawBareCup(frame, {});
     drawPart(frame, `${cup.paper}-sleeve`);
@@ -101,43 +105,40 @@ export function drawSunbeams(frame: Frame, opacity = 1): void {
   }
 }
 
+function drawRay(
+  frame: Frame,
+  index: number,
+  path: { from: Point; to: Point },
+  fromSec?: number,
+): void {
+  drawFlowArrow(frame, {
+    ...path,
+    color: LIGHT_COLOR,
+    width: 14,
+    periodSec: RAY_PERIOD_SEC,
+    phase: index / RAY_XS.length,
+    fromSec,
+  });
+}
+
 /** Draws equal, parallel rays on both lids. */
 export function drawSunlight(frame: Frame, fromSec?: number): void {
   for (const cup of CUPS) {
-    drawGroup(frame, { x: cup.x, y: cup.y - LID_HEIGHT }, () => {
-      RAY_XS.forEach((x, index) => {
-        const from = { x: x - 0.7 * SUNBEAM.x, y: -0.7 * SUNBEAM.y };
-        drawFlowArrow(frame, {
-          from,
-          to: { x, y: 0 },
-          color: LIGHT_COLOR,
-          width: 14,
-          periodSec: RAY_PERIOD_SEC,
-          phase: index / RAY_XS.length,
-          fromSec,
-        });
-      });
+    RAY_XS.forEach((x, index) => {
+      const to = { x: cup.x + x, y: cup.y - LID_HEIGHT };
+      const from = { x: to.x - 0.7 * SUNBEAM.x, y: to.y - 0.7 * SUNBEAM.y };
+      drawRay(frame, index, { from, to }, fromSec);
     });
   }
 }
 
 /** Draws `rayCount` of the rays of `drawSunlight` leaving the lid again. */
 export function drawReflection(frame: Frame, cup: Cup, rayCount: number, fromSec: number): void {
-  drawGroup(frame, { x: cup.x, y: cup.y - LID_HEIGHT }, () =>
-    RAY_XS.slice(-rayCount).forEach((x, index) => {
-      const getPoint = (fraction: number) => ({
-        x: x + fraction * SUNBEAM.x,
-        y: -fraction * SUNBEAM.y,
-      });
-      drawFlowArrow(frame, {
-        from: getPoint(0.25),
-        to: getPoint(0.9),
-        color: LIGHT_COLOR,
-        width: 14,
-        periodSec: RAY_PERIOD_SEC,
-        phase: index / RAY_XS.length,
-        fromSec,
-      });
-    }),
-  );
+  RAY_XS.slice(-rayCount).forEach((x, index) => {
+    const getPoint = (fraction: number) => ({
+      x: cup.x + x + fraction * SUNBEAM.x,
+      y: cup.y - LID_HEIGHT - fraction * SUNBEAM.y,
+    });
+    drawRay(frame, index, { from: getPoint(0.25), to: getPoint(0.9) }, fromSec);
+  });
 }

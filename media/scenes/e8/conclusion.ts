@@ -42,7 +42,7 @@ const VERDICT_SEC = DIP_SECS[1]! + READING_SEC;
 export const RESULT: Chapter = {
   title: '결과',
   lines: [
-    { speaker: 'adult', text: '온도를 다시 재 볼게요.' },
+    { speaker: 'adult', text: '덮개를 열고 다시 재 볼게요.' },
     { speaker: 'jjirit', text: '검은 컵의 물이 조금 더 따뜻해요!', atSec: VERDICT_SEC - 0.7 },
   ],
   sounds: [
@@ -53,10 +53,10 @@ export const RESULT: Chapter = {
     drawMeasurement(frame, START_LEVEL, END_LEVELS);
     drawStartLevel(frame);
     drawLabel(frame, {
-      text: '차이는 커도 몇 도 정도',
+      text: '차이는 몇 도밖에 안 돼요',
       x: 640,
       y: 220,
-      fromSec: VERDICT_SEC + 0.8,
+      fromSec: VERDICT_SEC + 0.5,
     });
     drawStepBanner(frame, 5, '40분 뒤에 다시 재요', { toSec: VERDICT_SEC });
     drawHeadline(frame, '검은 컵의 물이 더 따뜻해요!', { tone: 'thermal', fromSec: VERDICT_SEC });
@@ -112,12 +112,12 @@ function drawLightBlocks(frame: Frame, cup: Cup, startSec: number): void {
 export const PRINCIPLE: Chapter = {
   title: '원리',
   lines: [
-    { speaker: 'jjirit', text: '검은색은 빛을 많이 흡수하고, 흰색은 많이 반사해요.' },
-    { speaker: 'jjirit', text: '흡수된 빛에너지는 열에너지로 바뀌어요.' },
+    { speaker: 'jjirit', text: '검은색은 빛을 많이 받아들이고, 흰색은 많이 반사해요.' },
+    { speaker: 'jjirit', text: '이렇게 흡수된 빛에너지는 열에너지로 바뀌어요.' },
   ],
   sounds: [
-    ...[0, 1, 2, 3].map(
-      index =>
+    ...ABSORPTION_SLOTS.black.map(
+      (_, index) =>
         ({
           name: 'pop',
           atSec: LIGHT.startSec + LIGHT.flightSec + index * LIGHT.intervalSec,
@@ -152,7 +152,8 @@ export const PRINCIPLE: Chapter = {
     drawSunlight(frame, conversionSec + 0.8);
     drawJjirit(frame, {
       x: 1130,
-      y: TABLE_Y,
+      y: TABLE_Y + 20,
+      size: 210,
       facing: -0.4,
       gesture: blendGestures(timeSec, [
         [1, 'present'],
@@ -166,7 +167,7 @@ export const PRINCIPLE: Chapter = {
       y: 500,
       fromSec: 1.8,
     });
-    drawLabel(frame, { text: '많이 반사', tone: 'light', x: 1130, y: 290, fromSec: 3.4 });
+    drawLabel(frame, { text: '많이 반사', tone: 'light', x: 1140, y: 330, fromSec: 3.6 });
     drawHeadline(frame, '빛은 어디로 갈까요?', { toSec: conversionSec + 0.8 });
     drawFormula(frame, {
       terms: [{ text: '빛에너지', tone: 'light' }, '→', { text: '열에너지', tone: 'thermal' }],

@@ -12,6 +12,7 @@ import {
   drawSafetyCard,
   type Frame,
 } from '../../../scripts/video';
+import { drawPlacedChoices } from '../shared/placedChoices';
 import {
   CUPS,
   drawBareCup,
@@ -31,14 +32,15 @@ export const SAFETY: Chapter = {
   title: '안전 약속',
   lines: [
     { speaker: 'adult', text: '어른과 함께 해요.' },
-    { speaker: 'adult', text: '해를 보거나 렌즈로 빛을 모으지 않아요.' },
+    { speaker: 'adult', text: '해를 보지 않고, 돋보기도 쓰지 않아요.' },
+    { speaker: 'adult', text: '컵은 창밖에 두지 않아요.' },
     { speaker: 'adult', text: '온도계는 어른이 다뤄요.' },
     { speaker: 'adult', text: '단추 전지는 삼키면 아주 위험해요.' },
   ],
-  sounds: [1, 2, 3].map(lineIndex => ({ name: 'pop', lineIndex, atSec: 0 })),
+  sounds: [1, 2, 3, 4].map(lineIndex => ({ name: 'pop', lineIndex, atSec: 0 })),
   draw(frame) {
     const sunSec = frame.getLineStart(1);
-    const probeSec = frame.getLineStart(2);
+    const probeSec = frame.getLineStart(3);
     drawSunroom(frame);
     drawDegul(frame, {
       x: 150,
@@ -48,7 +50,6 @@ export const SAFETY: Chapter = {
       gesture: blendGestures(frame.timeSec, [
         [0.5, 'wave'],
         [sunSec, 'rest'],
-        [11, 'thumbUp'],
       ]),
     });
     drawAdult(frame, {
@@ -64,34 +65,32 @@ export const SAFETY: Chapter = {
       toSec: probeSec,
       rules: [
         { text: '해를 바라보지 않아요', mark: 'cross', fromSec: sunSec },
-        { text: '렌즈로 빛을 모으지 않아요', mark: 'cross', fromSec: sunSec + 0.8 },
-        { text: '창밖, 난간에 두지 않아요', mark: 'cross', fromSec: sunSec + 1.6 },
+        { text: '돋보기를 쓰지 않아요', mark: 'cross', fromSec: sunSec + 1.6 },
+        { text: '창밖, 난간에 두지 않아요', mark: 'cross', fromSec: frame.getLineStart(2) },
       ],
     });
     drawSafetyCard(frame, {
       adultRole: 'required',
       fromSec: probeSec,
       rules: [
-        { text: '뾰족한 온도계는 어른이', mark: 'tick', fromSec: probeSec },
+        { text: '온도계는 어른이 다뤄요', mark: 'tick', fromSec: probeSec },
         { text: '수은 온도계는 안 돼요', mark: 'cross', fromSec: probeSec + 1.4 },
-        { text: '단추 전지를 꺼내지 않아요', mark: 'cross', fromSec: frame.getLineStart(3) },
+        { text: '단추 전지를 꺼내지 않아요', mark: 'cross', fromSec: frame.getLineStart(4) },
       ],
     });
   },
 };
 
+const FULL_JUG_WATER = [
+  { x: 22, y: 50 },
+  { x: 156, y: 50 },
+  { x: 156, y: 168 },
+  { x: 22, y: 168 },
+];
+
 function drawFullJug(frame: Frame): void {
   drawGroup(frame, { x: -96, y: -80, scale: 0.95 }, () => {
-    fillPolygon(
-      frame,
-      [
-        { x: 22, y: 50 },
-        { x: 156, y: 50 },
-        { x: 156, y: 168 },
-        { x: 22, y: 168 },
-      ],
-      WATER_COLOR,
-    );
+    fillPolygon(frame, FULL_JUG_WATER, WATER_COLOR);
     drawPart(frame, 'jug');
   });
 }
@@ -135,7 +134,8 @@ export const MATERIALS: Chapter = {
   },
 };
 
-const STILL_SHOT = { x: 640, y: 440, zoom: 1.3 };
+const STILL_SHOT = { x: 716, y: 400, zoom: 1.14 };
+const STILL_THERMOMETER = { x: 800, y: TABLE_Y + 62, rotation: -Math.PI / 2, scale: 0.85 };
 const QUESTION = '어느 컵의 물이 더 따뜻해질까요?';
 
 export const PREDICTION: Chapter = {
@@ -150,15 +150,6 @@ export const PREDICTION: Chapter = {
     drawSunbeams(frame);
     CUPS.forEach(cup => drawCup(frame, cup, { hasLid: true }));
     drawSunlight(frame);
-    if (frame.isStill) {
-      drawPart(frame, 'thermometer', {
-        x: 800,
-        y: TABLE_Y + 62,
-        rotation: -Math.PI / 2,
-        scale: 0.85,
-      });
-      return;
-    }
     drawJjirit(frame, {
       x: 1110,
       y: TABLE_Y,
@@ -167,7 +158,16 @@ export const PREDICTION: Chapter = {
       gesture: 'think',
       lookAt: CUPS[0],
     });
+    if (frame.isStill) {
+      drawPart(frame, 'thermometer', STILL_THERMOMETER);
+      return;
+    }
     drawQuestionMark(frame, { x: 1190, y: 290, fromSec: 0.8 });
-    drawPrediction(frame, { question: QUESTION, choices: ['검은 컵', '흰 컵', '둘이 같아요'] });
+    drawPlacedChoices(frame, [
+      { text: '검은 컵', x: CUPS[0].x, y: 480 },
+      { text: '흰 컵', x: CUPS[1].x, y: 480 },
+      { text: '둘이 같아요', x: 640, y: 592 },
+    ]);
+    drawPrediction(frame, { question: QUESTION, choices: [] });
   },
 };

@@ -16,19 +16,29 @@ import {
   mixValues,
   type Point,
 } from '../../../scripts/video';
-import { type Cup, CUP, CUPS, drawCup, drawPart, drawSunroom, TABLE_Y } from './apparatus';
+import {
+  type Cup,
+  CUP,
+  CUPS,
+  CUTAWAY_HEIGHT,
+  drawCup,
+  drawPart,
+  drawSunroom,
+  TABLE_Y,
+} from './apparatus';
 
 /** When the probe reaches the water of each cup. */
 export const DIP_SECS = [1, 3.6];
 export const READING_SEC = 1.1;
 /** Bar heights in pixels. They are qualitative, because the experiment has not been measured. */
-export const START_LEVEL = 70;
-export const END_LEVELS = [146, 98];
+export const START_LEVEL = 76;
+export const END_LEVELS = [124, 94];
+const MAX_LEVEL = 150;
 const GAUGE = { offsetX: 200, width: 140, height: 290, baseY: TABLE_Y - 44 };
 const DIPPED_Y = TABLE_Y - 44;
 const RAISED_Y = TABLE_Y - CUP.height - 30;
 const RIM_FRONT_Y = TABLE_Y - CUP.height + 20;
-const CUTAWAY_TOP_Y = TABLE_Y - 186;
+const CUTAWAY_TOP_Y = TABLE_Y - CUTAWAY_HEIGHT;
 
 const PROBE_PATH = CUPS.flatMap(({ x }, index): Keyframe<Point>[] => {
   const dipSec = DIP_SECS[index]!;
@@ -79,7 +89,7 @@ function drawGauge(frame: Frame, cup: Cup, level: number): void {
     drawPanel(frame, { width, height, radius: 28 });
     drawText(frame, { text: '온도', y: 42 - height / 2 });
   });
-  drawBar(END_LEVELS[0]!, COLORS.track);
+  drawBar(MAX_LEVEL, COLORS.track);
   if (level > 0) {
     drawBar(level, ENERGY_COLORS.thermal);
   }

@@ -22,7 +22,10 @@ import {
   WATER_DEPTH,
 } from './apparatus';
 
-const POUR_SECS = [3.1, 0.7];
+const WHITE_POUR_SEC = 0.7;
+const BLACK_POUR_SEC = 3.1;
+/** In the order of `CUPS`. */
+const POUR_SECS = [BLACK_POUR_SEC, WHITE_POUR_SEC];
 const POUR_DURATION_SEC = 1.4;
 const SPOUT_Y = TABLE_Y - CUP.height - 44;
 /** The falling water, with `x` from the cup's centre. */
@@ -43,19 +46,22 @@ const JUG_INSIDE = [
 /** (`x`, `y`) is the spout, and `headroom` is how far the water's surface is below it. */
 function getJug(timeSec: number) {
   const [blackX, whiteX] = CUPS.map(({ x }) => x + STREAM[0]!.x) as [number, number];
-  const [secondSec, firstSec] = POUR_SECS as [number, number];
   return animateFields(timeSec, [
     [0, { x: whiteX + 90, y: SPOUT_Y - 60, rotation: -0.3, headroom: 30 }],
-    [firstSec, { x: whiteX, y: SPOUT_Y, rotation: -0.5, headroom: -6 }],
-    [firstSec + POUR_DURATION_SEC, { x: whiteX, y: SPOUT_Y, rotation: -0.85, headroom: -6 }],
+    [WHITE_POUR_SEC, { x: whiteX, y: SPOUT_Y, rotation: -0.5, headroom: -6 }],
+    [WHITE_POUR_SEC + POUR_DURATION_SEC, { x: whiteX, y: SPOUT_Y, rotation: -0.85, headroom: -6 }],
     [
-      secondSec - 0.5,
+      BLACK_POUR_SEC - 0.5,
       { x: (blackX + whiteX) / 2, y: SPOUT_Y - 110, rotation: -0.6, headroom: 30 },
       'in',
     ],
-    [secondSec, { x: blackX, y: SPOUT_Y, rotation: -0.85, headroom: -6 }, 'out'],
-    [secondSec + POUR_DURATION_SEC, { x: blackX, y: SPOUT_Y, rotation: -1.42, headroom: -6 }],
-    [secondSec + POUR_DURATION_SEC + 1, { x: 1400, y: 240, rotation: -0.6, headroom: 300 }, 'in'],
+    [BLACK_POUR_SEC, { x: blackX, y: SPOUT_Y, rotation: -0.85, headroom: -6 }, 'out'],
+    [BLACK_POUR_SEC + POUR_DURATION_SEC, { x: blackX, y: SPOUT_Y, rotation: -1.42, headroom: -6 }],
+    [
+      BLACK_POUR_SEC + POUR_DURATION_SEC + 1,
+      { x: 1400, y: 240, rotation: -0.6, headroom: 300 },
+      'in',
+    ],
   ]);
 }
 

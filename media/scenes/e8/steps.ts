@@ -1,6 +1,5 @@
 import {
   type Chapter,
-  drawGroundShadow,
   drawGroup,
   drawHand,
   drawJjirit,
@@ -19,6 +18,7 @@ import {
   CUPS,
   drawBareCup,
   drawCup,
+  drawCupShadow,
   drawPart,
   drawSunbeams,
   drawSunlight,
@@ -46,7 +46,7 @@ function drawWrapping(frame: Frame, cup: Cup): void {
     { x: x * CUP.bottomRadius, y: 17 * Math.sin(angle) - 8 },
   ];
   const release = getProgress(timeSec, WRAP.startSec + WRAP.durationSec, 0.6, 'in');
-  drawGroundShadow(frame, { x: cup.x + 24, y: cup.y, width: 2.4 * CUP.bottomRadius });
+  drawCupShadow(frame, cup);
   drawGroup(frame, cup, () => {
     drawBareCup(frame, {});
     context.save();

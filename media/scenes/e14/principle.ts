@@ -1,30 +1,23 @@
 import {
-  animateFields,
   type Chapter,
   CLAY_COLORS,
   drawDegul,
   drawFormula,
   drawGlow,
-  drawHand,
   drawHeadline,
   drawLabel,
   drawShots,
-  drawStepBanner,
   ENERGY_COLORS,
   type Frame,
   getProgress,
-  offsetPoint,
-  type Point,
 } from '../../../scripts/video';
 import { drawInset, drawInsetBackdrop } from '../shared/inset';
 import {
   BARE,
-  drawBag,
   drawBaggedIce,
   drawHeatFlow,
   drawHeatIntoBare,
   drawHeatIntoWrapped,
-  drawIce,
   drawPart,
   drawPlates,
   drawWinterRoom,
@@ -33,72 +26,6 @@ import {
   WRAPPED,
 } from './apparatus';
 import { drawBundle } from './towel';
-
-const SAMPLES = [
-  { bag: BARE, melted: MELTED.bare, scoopSec: 0.9, verdict: '녹은 물이 많아요', tone: 'plain' },
-  {
-    bag: WRAPPED,
-    melted: MELTED.wrapped,
-    scoopSec: 2.8,
-    verdict: '녹은 물이 적어요',
-    tone: 'highlight',
-  },
-] as const;
-const SCOOP_SEC = 0.3;
-
-/** One spoon enters each bag by its opening, fills at the puddle's edge and leaves. */
-function drawScoop(frame: Frame, bag: Point, scoopSec: number): void {
-  const dipped = offsetPoint(bag, { x: 84, y: -10 });
-  const outside = { x: dipped.x, y: -60 };
-  const bowl = animateFields(frame.timeSec, [
-    [scoopSec - 0.7, outside],
-    [scoopSec, dipped, 'out'],
-    [scoopSec + SCOOP_SEC, dipped],
-    [scoopSec + SCOOP_SEC + 1.1, outside, 'in'],
-  ]);
-  drawPart(frame, 'spoon', bowl);
-  drawPart(frame, 'spoonful', { ...bowl, scale: getProgress(frame.timeSec, scoopSec, SCOOP_SEC) });
-  drawHand(frame.context, {
-    x: bowl.x,
-    y: bowl.y - 170,
-    shape: 'pinch',
-    size: 120,
-    armAngle: -0.7,
-  });
-}
-
-export const RESULT: Chapter = {
-  title: '결과',
-  lines: [
-    { speaker: 'degul', text: '녹은 물을 찻숟가락으로 재어요.' },
-    { speaker: 'degul', text: '이불 덮은 얼음이 더 천천히 녹았어요!' },
-  ],
-  sounds: [
-    ...SAMPLES.map(({ scoopSec }) => ({ name: 'splash', atSec: scoopSec }) as const),
-    { name: 'correct', lineIndex: 1, atSec: 0.3 },
-  ],
-  draw(frame) {
-    const verdictSec = frame.getLineStart(1) + 0.3;
-    drawPlates(frame);
-    for (const { bag, melted, scoopSec, verdict, tone } of SAMPLES) {
-      drawBag(frame, bag, () => {
-        drawIce(frame, bag, melted);
-        drawScoop(frame, bag, scoopSec);
-      });
-      drawLabel(frame, { text: verdict, tone, x: bag.x, y: 596, fromSec: scoopSec + 0.5 });
-    }
-    drawLabel(frame, { text: '그냥 둔 얼음', x: BARE.x, y: 210, fromSec: verdictSec });
-    drawLabel(frame, {
-      text: '이불 덮은 얼음',
-      tone: 'highlight',
-      x: WRAPPED.x,
-      y: 210,
-      fromSec: verdictSec,
-    });
-    drawStepBanner(frame, 5, '녹은 물을 재어 비교해요', { toSec: verdictSec });
-    drawHeadline(frame, '이불을 덮으면 천천히 녹아요', { fromSec: verdictSec });
-  },
-};
 
 const REPLAY_DURATION_SEC = 8;
 
@@ -114,6 +41,7 @@ function drawReplay(frame: Frame): void {
 function drawHeatShot(frame: Frame): void {
   const insulationSec = frame.getLineStart(1);
   drawReplay(frame);
+  drawLabel(frame, { text: '수건 속 보기', tone: 'dark', x: 1090, y: 205 });
   drawFormula(frame, {
     terms: [{ text: '따뜻한 곳', tone: 'thermal' }, '→', { text: '차가운 곳', tone: 'distance' }],
     toSec: insulationSec,
@@ -127,7 +55,7 @@ function drawHeatShot(frame: Frame): void {
     fromSec: insulationSec,
   });
   drawFormula(frame, {
-    terms: ['열의 이동을 늦추는', { text: '단열', tone: 'work' }],
+    terms: ['열의 이동을 늦추는', { text: '단열', tone: 'highlight' }],
     fromSec: insulationSec + 0.2,
   });
 }
