@@ -6,12 +6,17 @@ import { listFileNames, writeAppImage, writeImageIndex } from './appImages';
 import { writeContactSheet } from './contactSheet';
 import { renderArt } from './renderClay';
 
-/** Art in these directories is drawn into other pictures and does not ship by itself. */
+/** This art is drawn into other pictures or videos, and does not ship by itself. */
 const UNSHIPPED_PREFIXES = ['parts/', 'video/', 'launcher/'];
+const UNSHIPPED_NAMES = ['props/cloud', 'props/ruler', 'props/wall', 'props/weight'];
 const SHEET_WIDTH_PX = 1500;
 
 function hasPrefix(artName: string, prefixes: readonly string[]): boolean {
   return prefixes.some(prefix => artName.startsWith(prefix));
+}
+
+function isShipped(artName: string): boolean {
+  return !hasPrefix(artName, UNSHIPPED_PREFIXES) && !UNSHIPPED_NAMES.includes(artName);
 }
 
 async function renderSelectedArt(): Promise<void> {
@@ -20,7 +25,7 @@ async function renderSelectedArt(): Promise<void> {
     options: { sheet: { type: 'string' } },
   });
   const artNames = (await listFileNames(ART_DIRECTORY, '.svg')).filter(name =>
-    prefixes.length > 0 ? hasPrefix(name, prefixes) : !hasPrefix(name, UNSHIPPED_PREFIXES),
+    prefixes.length > 0 ? hasPrefix(name, prefixes) : isShipped(name),
   );
   if (artNames.length === 0) {
     throw new Error(`No SVG in media/art matches: prefixes=${prefixes.join(',')}`);
@@ -31,7 +36,7 @@ async function renderSelectedArt(): Promise<void> {
     console.log(artName);
     const png = await renderArt(artName);
     images.push(png);
-    if (!hasPrefix(artName, UNSHIPPED_PREFIXES)) {
+    if (isShipped(artName)) {
       await writeAppImage(artName, png);
     }
   }
