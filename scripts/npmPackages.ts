@@ -1,6 +1,5 @@
-import fs from 'node:fs';
 import path from 'node:path';
-import { PROJECT_DIRECTORY } from './paths';
+import { readProjectFile } from './readProjectFile';
 
 const PACKAGE_DIRECTORY_PATTERN = /^(.*\/)?node_modules\/(@[^/]+\/)?[^/]+/;
 
@@ -18,6 +17,5 @@ export function getPackageDirectory(filePath: string): string | null {
 
 /** Reads `package.json` in `packageDirectory`, which is absolute or relative to the project. */
 export function readPackageManifest(packageDirectory: string): PackageManifest {
-  const filePath = path.resolve(PROJECT_DIRECTORY, packageDirectory, 'package.json');
-  return JSON.parse(fs.readFileSync(filePath, 'utf8'));
+  return JSON.parse(readProjectFile(path.join(packageDirectory, 'package.json')));
 }

@@ -1,3 +1,4 @@
+import { getSmoothstep } from '../smoothstep';
 import { solveInflation } from './inflation';
 import { blurField, createField, type ScalarField } from './scalarField';
 
@@ -62,11 +63,6 @@ function computeDotProduct(a: Vector3, b: Vector3): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }
 
-function computeSmoothstep(low: number, high: number, value: number): number {
-  const fraction = Math.min(1, Math.max(0, (value - low) / (high - low)));
-  return fraction * fraction * (3 - 2 * fraction);
-}
-
 function computeNormal({ width, values }: ScalarField, index: number): Vector3 {
   return normalizeVector([
     (values[index - 1]! - values[index + 1]!) / 2,
@@ -80,12 +76,12 @@ function computeIllumination(normal: Vector3, glossiness: number): Illumination 
   const diffuse = computeDotProduct(normal, KEY_LIGHT);
   const alignment = Math.max(0, computeDotProduct(normal, HALF_VECTOR));
   const edgeShade = 0.36 * (1 - normal[2]) ** 2;
-  const bounce = 0.8 * computeSmoothstep(0.76, 1, normal[0] * 0.94 + normal[1] * 0.34);
+  const bounce = 0.8 * getSmoothstep(normal[0] * 0.94 + normal[1] * 0.34, 0.76, 1);
   const sheen = alignment ** 10;
-  const highlight = 0.42 * sheen ** 4 + 0.34 * computeSmoothstep(0.982, 0.995, alignment);
+  const highlight = 0.42 * sheen ** 4 + 0.34 * getSmoothstep(alignment, 0.982, 0.995);
   return {
-    shade: Math.min(1, 0.92 * computeSmoothstep(0.68, -0.42, diffuse) + edgeShade),
-    light: 0.5 * computeSmoothstep(0.5, 1.05, diffuse) + bounce,
+    shade: Math.min(1, 0.92 * getSmoothstep(diffuse, 0.68, -0.42) + edgeShade),
+    light: 0.5 * getSmoothstep(diffuse, 0.5, 1.05) + bounce,
     specular: 0.1 * sheen + glossiness * highlight,
   };
 }

@@ -15,7 +15,7 @@ const TRIM_SHADOW_FILTER = `<filter id="trim-shadow" color-interpolation-filters
 </filter>`;
 
 /** Reads `media/art/<artName>.svg`, for example `props/crate`. */
-export function readArtSource(artName: string): Promise<string> {
+function readArtSource(artName: string): Promise<string> {
   return fs.readFile(path.join(ART_DIRECTORY, `${artName}.svg`), 'utf8');
 }
 

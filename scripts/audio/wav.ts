@@ -1,3 +1,5 @@
+import { clampNumber } from '../../src/domain/numbers';
+
 const HEADER_BYTES = 44;
 const BYTES_PER_SAMPLE = 2;
 const MAX_SAMPLE_VALUE = 32767;
@@ -19,7 +21,7 @@ export function encodeWav(samples: Float32Array, sampleRate: number): Buffer {
   wav.write('data', 36);
   wav.writeUInt32LE(dataBytes, 40);
   samples.forEach((sample, index) => {
-    const value = Math.round(Math.max(-1, Math.min(1, sample)) * MAX_SAMPLE_VALUE);
+    const value = Math.round(clampNumber(sample, -1, 1) * MAX_SAMPLE_VALUE);
     wav.writeInt16LE(value, HEADER_BYTES + index * BYTES_PER_SAMPLE);
   });
   return wav;

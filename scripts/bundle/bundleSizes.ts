@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import sum from 'lodash-es/sum';
+import { BYTES_PER_MEGABYTE } from '../../src/config/packs';
 import type { Measurement } from '../benchmarks/measurement';
 import type { Platform } from '../native/platforms';
 import { FONT_DIRECTORY, ICON_FONT_DIRECTORY } from '../paths';
 import type { BundlePaths } from './releaseBundle';
 
-const BYTES_PER_MB = 1_000_000;
 const BYTECODE_TARGET_MB = 4.5;
 const TOTAL_TARGET_MB = 20;
 
@@ -16,7 +16,7 @@ function getDirectorySizeMb(directory: string, fileNamePattern = /./): number {
     .filter(filePath => fileNamePattern.test(filePath))
     .map(filePath => fs.statSync(path.join(directory, filePath)))
     .filter(stats => stats.isFile());
-  return sum(fileStats.map(stats => stats.size)) / BYTES_PER_MB;
+  return sum(fileStats.map(stats => stats.size)) / BYTES_PER_MEGABYTE;
 }
 
 /** Measures a built bundle, and the fonts that the native projects add to it. */
@@ -25,7 +25,7 @@ export function measureBundleSizes(platform: Platform, paths: BundlePaths): Meas
   const sizes = [
     {
       name: 'Hermes bytecode',
-      value: fs.statSync(paths.bytecodePath).size / BYTES_PER_MB,
+      value: fs.statSync(paths.bytecodePath).size / BYTES_PER_MEGABYTE,
       target: `≤ ${BYTECODE_TARGET_MB}`,
     },
     { name: 'Images', value: getDirectorySizeMb(paths.outputDirectory, /\.(webp|png)$/) },

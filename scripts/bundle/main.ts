@@ -7,10 +7,8 @@ import { measureBundleSizes } from './bundleSizes';
 import { buildReleaseBundle, getBundlePaths } from './releaseBundle';
 
 function printSizes(platform: Platform): void {
-  for (const { name, value, unit, target } of measureBundleSizes(
-    platform,
-    getBundlePaths(platform),
-  )) {
+  const sizes = measureBundleSizes(platform, getBundlePaths(platform));
+  for (const { name, value, unit, target } of sizes) {
     const targetNote = target ? ` (target ${target})` : '';
     console.log(`${value.toFixed(2).padStart(6)} ${unit}  ${name}${targetNote}`);
   }

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { readPackageManifest } from '../npmPackages';
 import { PROJECT_DIRECTORY } from '../paths';
+import { readProjectFile } from '../readProjectFile';
 
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|notice)\b/i;
 
@@ -10,10 +11,6 @@ export interface LicenseSource {
   /** An SPDX identifier. */
   license: string;
   text: string;
-}
-
-function readProjectFile(filePath: string): string {
-  return fs.readFileSync(path.resolve(PROJECT_DIRECTORY, filePath), 'utf8');
 }
 
 /** Combines a copyright line with the standard text in `assets/licenses/<license>.txt`. */

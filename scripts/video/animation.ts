@@ -1,8 +1,11 @@
+import { clampNumber } from '../../src/domain/numbers';
 import type { Point } from './scene';
 
-export type Easing = (progress: number) => number;
+export { getWave } from '../../src/domain/oscillation';
 
-export const EASINGS = {
+type Easing = (progress: number) => number;
+
+const EASINGS = {
   linear: progress => progress,
   /** Constant acceleration from rest, as in a fall. */
   in: progress => progress ** 2,
@@ -18,7 +21,7 @@ export type EasingName = keyof typeof EASINGS;
 export type Keyframe<Value> = readonly [timeSec: number, value: Value, easing?: EasingName];
 
 export function clampValue(value: number, min = 0, max = 1): number {
-  return Math.min(max, Math.max(min, value));
+  return clampNumber(value, min, max);
 }
 
 export function mixValues(from: number, to: number, progress: number): number {
@@ -72,11 +75,6 @@ export function selectStep<const Value>(
   steps: readonly (readonly [timeSec: number, value: Value])[],
 ): Value {
   return (steps.findLast(([startSec]) => startSec <= timeSec) ?? steps[0]!)[1];
-}
-
-/** Returns a sine wave from -1 to 1. */
-export function getWave(timeSec: number, periodSec: number): number {
-  return Math.sin((2 * Math.PI * timeSec) / periodSec);
 }
 
 /** Returns a parabola from 0 up to 1 and back during the interval, and 0 outside it. */

@@ -2,6 +2,7 @@
 //          [--frames <time>,<time>... | --strip <from>-<to> | --strip <chapter number>]
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { BYTES_PER_MEGABYTE } from '../../src/config/packs';
 import { writeContactSheet } from '../art/contactSheet';
 import { BUILD_DIRECTORY } from '../paths';
 import { writeStills, writeTimeline } from './appContent';
@@ -34,8 +35,8 @@ async function publishVideo(video: Video, options: Options): Promise<void> {
     await writeContactSheet(options.sheet, stills, DETAIL_LAYOUT);
   }
   if (!options.stills) {
-    const sizeBytes = await writeVideoFile(video);
-    console.log(`${video.id}.mp4: ${video.durationSec} s, ${(sizeBytes / 1e6).toFixed(2)} MB`);
+    const sizeMegabytes = (await writeVideoFile(video)) / BYTES_PER_MEGABYTE;
+    console.log(`${video.id}.mp4: ${video.durationSec} s, ${sizeMegabytes.toFixed(2)} MB`);
   }
   await writeTimeline(video);
 }

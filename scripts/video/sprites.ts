@@ -1,6 +1,7 @@
 // Synchronous drawing of clay art. A sprite that is not rendered yet is skipped, so a frame loop is
 // `do { drawFrame(); } while (await loadMissingSprites());`.
 import type { SKRSContext2D } from '@napi-rs/canvas';
+import { clampValue } from './animation';
 import { drawSprite, type SpriteSource } from './spriteCache';
 import { getArtSource, getGroupSource, getMarkupSource } from './spriteSources';
 
@@ -45,7 +46,7 @@ function applyPlacement(context: SKRSContext2D, placement: Partial<Placement>): 
   context.translate(x, y);
   context.rotate(rotation);
   context.scale(flipX ? -1 : 1, 1);
-  context.globalAlpha *= Math.min(1, Math.max(0, opacity));
+  context.globalAlpha *= clampValue(opacity);
 }
 
 function drawInViewBox(
@@ -118,10 +119,4 @@ export function drawClay(
   placement: ClayPlacement = {},
 ): void {
   drawAtOrigin(context, getMarkupSource(markup), placement);
-}
-
-/** Returns the size of the viewBox of `media/art/<artName>.svg`. */
-export function getArtSize(artName: string): { width: number; height: number } {
-  const { width, height } = getArtSource(artName);
-  return { width, height };
 }

@@ -1,9 +1,9 @@
+import { PREDICTION_PAUSE_SEC } from '../../src/domain/experimentViews';
 import type { VideoCue, VideoTimeline } from '../../src/types/content';
 import type { SoundCue } from '../audio/soundtrack';
 import type { Chapter, Frame, Scene } from './scene';
 import { countSpokenSyllables } from './syllables';
 
-export const PREDICTION_PAUSE_SEC = 3;
 const SYLLABLES_PER_SEC = 4;
 const MIN_SPEECH_SEC = 1.25;
 /** A cue outlasts its speech by this much, which absorbs the start-up delay of the voice. */
@@ -113,8 +113,8 @@ export function listFormatErrors({ kind, chapters }: Scene): string[] {
 }
 
 export function createTimeline(id: string, chapters: readonly TimedChapter[]): VideoTimeline {
-  const asking = chapters.find(({ prediction }) => prediction);
-  if (!asking?.prediction) {
+  const predictionChapter = chapters.find(({ prediction }) => prediction);
+  if (!predictionChapter?.prediction) {
     throw new Error(`No line has isPrediction: id=${id}`);
   }
   return {
@@ -128,6 +128,6 @@ export function createTimeline(id: string, chapters: readonly TimedChapter[]): V
         endSec: roundTime(startSec + cue.endSec),
       })),
     ),
-    predictionSec: roundTime(asking.startSec + asking.prediction.pauseSec),
+    predictionSec: roundTime(predictionChapter.startSec + predictionChapter.prediction.pauseSec),
   };
 }

@@ -14,7 +14,7 @@ export interface Video {
   durationSec: number;
 }
 
-/** Loads the `SCENE` export of `media/scenes/<id>.ts` or `media/scenes/<id>/index.ts`. */
+/** Loads the `SCENE` export of `media/scenes/<id>/index.ts`. */
 export function loadVideo(id: string): Video {
   const exported: { SCENE?: Scene } = createRequire(__filename)(path.join(SCENE_DIRECTORY, id));
   if (!exported.SCENE) {

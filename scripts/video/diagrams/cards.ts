@@ -1,9 +1,9 @@
 import { CLAY_COLORS, COLORS } from '../../../src/config/theme';
+import { PREDICTION_PAUSE_SEC } from '../../../src/domain/experimentViews';
 import { getProgress, getPulse } from '../animation';
 import { drawGroup } from '../camera';
 import { type Frame, FRAME_WIDTH, type Point } from '../scene';
 import { drawClay } from '../sprites';
-import { PREDICTION_PAUSE_SEC } from '../timeline';
 import { drawMark, SCREEN_MARGIN } from './labels';
 import { drawStroke, listArcPoints } from './shapes';
 import { drawPanel, drawPill, drawText, measurePill, measureText, type Tone } from './surfaces';

@@ -10,7 +10,7 @@ GlobalFonts.registerFromPath(path.join(FONT_DIRECTORY, 'Pretendard-Bold.otf'), '
 
 /** The smallest size that is readable in the portrait player. */
 export const LABEL_FONT_SIZE = 52;
-export const LINE_HEIGHT = 1.2;
+const LINE_HEIGHT = 1.2;
 const BASELINE_OFFSET_EM = 0.36;
 const EDGE_HEIGHT = 7;
 const EDGE_SHADE = '#2B2A5A38';
@@ -55,7 +55,7 @@ function setFont({ context }: Frame, fontSize: number): void {
   context.font = `${fontSize}px Jua, Pretendard`;
 }
 
-export function getTextColor(tone: Tone): string {
+function getTextColor(tone: Tone): string {
   if (tone === 'highlight') {
     return COLORS.textOnPrimary;
   }

@@ -1,5 +1,5 @@
 import { EXPRESSIONS, type Expression } from './expressions';
-import { clampValue, getSide, oscillate, type Side } from './geometry';
+import { clampValue, getOscillation, getSide, type Side } from './geometry';
 import { GESTURES, type GestureName, type GestureWeights } from './gestures';
 import type { CharacterPose } from './pose';
 
@@ -46,6 +46,6 @@ export function resolveAction(pose: CharacterPose): Action {
     lean,
     brace: clampValue(brace),
     airborne: clampValue(jump / FULLY_AIRBORNE_JUMP_PX),
-    breath: oscillate(time, BREATHING_FREQUENCY_HZ),
+    breath: getOscillation(time, BREATHING_FREQUENCY_HZ),
   };
 }

@@ -12,19 +12,19 @@ import {
   type AdultVariant,
 } from './adultStyle';
 import { drawArmsBehind, drawHandsInFront, drawSleevesInFront, solveArm, type Arm } from './arms';
-import { createAnchors, createRootFrame, drawCharacter, getTrailingScale } from './character';
+import { createAnchors, createRootTransform, drawCharacter, getTrailingScale } from './character';
 import { drawFace, resolveFace } from './face';
 import { solveGait, type Gait } from './gait';
 import {
   clampValue,
   convertToParent,
-  createFrame,
-  drawInFrames,
+  createTransform,
+  drawTransformed,
+  getOscillation,
   getSide,
-  mixValues,
   mixPoints,
+  mixValues,
   ORIGIN,
-  oscillate,
   SIDES,
 } from './geometry';
 import { blendHandGoals, type Skeleton } from './handGoals';
@@ -37,7 +37,7 @@ const STEP_LENGTH = 118;
 const HIP_HEIGHTS = { standing: 183, crouching: 104, kneeling: 94, sitting: 24 };
 const NECK = { x: 0, y: -128 };
 const HEAD_SCALE = 0.7;
-const HEAD_CENTER = createFrame({ x: 0, y: -94 });
+const HEAD_CENTER = createTransform({ x: 0, y: -94 });
 
 export interface AdultPose extends WalkerPose {
   variant?: AdultVariant;
@@ -79,7 +79,7 @@ export function solveAdult(pose: AdultPose) {
   const action = resolveAction(pose);
   const { facing, direction } = action;
   const gait = solveGait(pose, scale, STEP_LENGTH);
-  const root = createRootFrame(pose, scale);
+  const root = createRootTransform(pose, scale);
   const standingHeight =
     HIP_HEIGHTS.standing - 2 * Math.abs(gait.motion) - 10 * gait.spread - 14 * action.brace;
   const crouchingHeight = mixValues(standingHeight, HIP_HEIGHTS.crouching, crouch);
@@ -93,10 +93,10 @@ export function solveAdult(pose: AdultPose) {
     action.lean * mixValues(0.5, 1, Math.abs(facing)) +
     facing * (0.26 * crouch + 0.08 * kneel) +
     gait.motion * (gait.isRunning ? 0.16 : 0.03);
-  const body = createFrame(pelvis, lean, 1, 1 + 0.006 * action.breath);
-  const nod = pose.isTalking ? 0.02 * oscillate(pose.time, 1.3) : 0;
-  const headTilt = -0.45 * lean + 0.015 * oscillate(pose.time, 0.23) + nod;
-  const headFrames = [createFrame(NECK, headTilt, HEAD_SCALE), HEAD_CENTER];
+  const body = createTransform(pelvis, lean, 1, 1 + 0.006 * action.breath);
+  const nod = pose.isTalking ? 0.02 * getOscillation(pose.time, 1.3) : 0;
+  const headTilt = -0.45 * lean + 0.015 * getOscillation(pose.time, 0.23) + nod;
+  const headTransforms = [createTransform(NECK, headTilt, HEAD_SCALE), HEAD_CENTER];
   const legs = solveLegs(ADULT_LEG, {
     action,
     gait,
@@ -115,18 +115,18 @@ export function solveAdult(pose: AdultPose) {
     [root, body],
     arms.map(arm => arm.contact),
     {
-      headTop: convertToParent(headFrames, { x: 0, y: -132 }),
-      face: convertToParent(headFrames, ORIGIN),
+      headTop: convertToParent(headTransforms, { x: 0, y: -132 }),
+      face: convertToParent(headTransforms, ORIGIN),
       center: { x: 0, y: -60 },
     },
   );
-  return { action, gait, root, body, headFrames, legs, arms, anchors, scale };
+  return { action, gait, root, body, headTransforms, legs, arms, anchors, scale };
 }
 
 function drawHead(context: SKRSContext2D, pose: AdultPose, rig: ReturnType<typeof solveAdult>) {
-  const { action, gait, root, body, headFrames } = rig;
+  const { action, gait, root, body, headTransforms } = rig;
   const { artName, hasHairTail, face: faceStyle } = ADULT_LOOKS[pose.variant ?? 'scientist'];
-  const face = resolveFace(pose, action, [root, body, ...headFrames]);
+  const face = resolveFace(pose, action, [root, body, ...headTransforms]);
   const turn = clampValue(action.facing * 0.8 + face.gaze.x * 0.3, -1, 1);
   const faceCenter = { x: 15 * turn, y: 4 + 4 * face.gaze.y };
   if (hasHairTail) {
@@ -140,7 +140,9 @@ function drawHead(context: SKRSContext2D, pose: AdultPose, rig: ReturnType<typeo
     });
   }
   drawArtPart(context, artName, 'head');
-  drawInFrames(context, [createFrame(faceCenter)], () => drawFace(context, faceStyle, face, turn));
+  drawTransformed(context, [createTransform(faceCenter)], () =>
+    drawFace(context, faceStyle, face, turn),
+  );
   drawArtPart(context, artName, 'nose', { x: faceCenter.x * 1.3, y: faceCenter.y - 4 });
   if (pose.hasGoggles) {
     const placement = { x: faceCenter.x * 0.8, y: faceCenter.y - 3, scale: 0.98, headRadius: 100 };
@@ -155,24 +157,26 @@ export function getAdultAnchors(pose: AdultPose): CharacterAnchors {
 export function drawAdult(context: SKRSContext2D, pose: AdultPose): void {
   const { variant = 'scientist', hasGloves = false } = pose;
   const rig = solveAdult(pose);
-  const { action, root, body, headFrames, legs, arms, anchors } = rig;
+  const { action, root, body, headTransforms, legs, arms, anchors } = rig;
   const { artName, trousers, shoe } = ADULT_LOOKS[variant];
   const armStyle = getAdultArmStyle(variant, hasGloves);
-  const torsoFrame = createFrame(ORIGIN, 0, 1 - 0.12 * Math.abs(action.facing), 1);
+  const torsoTransform = createTransform(ORIGIN, 0, 1 - 0.12 * Math.abs(action.facing), 1);
 
   drawCharacter(context, pose, {
     anchors,
     shadowRadius: 112 * rig.scale,
     drawBody: target => {
-      drawInFrames(target, [root, body], () => drawArmsBehind(target, arms, armStyle));
-      drawInFrames(target, [root], () => legs.forEach(leg => drawLeg(target, leg, trousers, shoe)));
-      drawInFrames(target, [root, body], () => {
-        drawInFrames(target, [torsoFrame], () => drawArtPart(target, artName, 'torso'));
-        drawInFrames(target, headFrames, () => drawHead(target, pose, rig));
+      drawTransformed(target, [root, body], () => drawArmsBehind(target, arms, armStyle));
+      drawTransformed(target, [root], () =>
+        legs.forEach(leg => drawLeg(target, leg, trousers, shoe)),
+      );
+      drawTransformed(target, [root, body], () => {
+        drawTransformed(target, [torsoTransform], () => drawArtPart(target, artName, 'torso'));
+        drawTransformed(target, headTransforms, () => drawHead(target, pose, rig));
         drawSleevesInFront(target, arms, armStyle);
       });
     },
     drawHands: target =>
-      drawInFrames(target, [root, body], () => drawHandsInFront(target, arms, armStyle)),
+      drawTransformed(target, [root, body], () => drawHandsInFront(target, arms, armStyle)),
   });
 }

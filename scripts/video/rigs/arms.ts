@@ -3,8 +3,8 @@ import {
   getAngle,
   getDistance,
   movePoint,
-  offsetPoint,
   ORIGIN,
+  translatePoint,
   type Point,
   type Side,
 } from './geometry';
@@ -54,7 +54,7 @@ export function solveArm(spec: ArmSpec, { goal, side, facing, shoulder, pole }: 
   const rotation = getAngle(ORIGIN, fingers);
 
   const offset = getContactOffset({ ...grasp, rotation });
-  const limb = solveLimb(spec, shoulder, offsetPoint(goal.point, -offset.x, -offset.y), pole);
+  const limb = solveLimb(spec, shoulder, translatePoint(goal.point, -offset.x, -offset.y), pole);
   const hand = { ...grasp, rotation, wrist: limb.end };
   const isOverhead = goal.point.y < shoulder.y - OVERHEAD_HEIGHT;
   const isInward = goal.isHolding && !isOverhead && (goal.point.x - shoulder.x) * side < 0;

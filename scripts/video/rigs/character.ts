@@ -2,13 +2,13 @@ import { createCanvas, type Canvas, type SKRSContext2D } from '@napi-rs/canvas';
 import {
   clampValue,
   convertToParent,
-  createFrame,
-  drawInFrames,
+  createTransform,
+  drawTransformed,
   FULL_TURN,
   mixPoints,
-  offsetPoint,
-  type Frame,
+  translatePoint,
   type Point,
+  type Transform,
 } from './geometry';
 import type { CharacterAnchors, CharacterPose } from './pose';
 
@@ -18,11 +18,11 @@ const TRAILING_SIDE_GAIN = 14;
 
 let fadeLayer: Canvas | undefined;
 
-/** Returns the frame whose origin is between the feet and whose unit is the rig's. */
-export function createRootFrame(pose: CharacterPose, scale: number): Frame {
+/** Returns the transform whose origin is between the feet and whose unit is the rig's. */
+export function createRootTransform(pose: CharacterPose, scale: number): Transform {
   const { jump = 0, squash = 0, rotation = 0 } = pose;
-  const origin = offsetPoint(pose, 0, -jump);
-  return createFrame(origin, rotation, scale * (1 + squash), scale * (1 - squash));
+  const origin = translatePoint(pose, 0, -jump);
+  return createTransform(origin, rotation, scale * (1 + squash), scale * (1 - squash));
 }
 
 /** Returns the x scale of a knot or ponytail: 1 trails to the left and -1 to the right. */
@@ -30,25 +30,30 @@ export function getTrailingScale(facing: number): number {
   return clampValue(1 + facing * TRAILING_SIDE_GAIN, -1, 1);
 }
 
-/** Converts `points` from the last of `frames` to the stage. */
+/** Converts `points` from the last of `transforms` to the stage. */
 export function createAnchors(
-  frames: readonly Frame[],
+  transforms: readonly Transform[],
   [leftHand, rightHand]: readonly Point[],
   points: Pick<CharacterAnchors, 'headTop' | 'face' | 'center'>,
 ): CharacterAnchors {
   return {
-    leftHand: convertToParent(frames, leftHand!),
-    rightHand: convertToParent(frames, rightHand!),
-    betweenHands: convertToParent(frames, mixPoints(leftHand!, rightHand!, 0.5)),
-    headTop: convertToParent(frames, points.headTop),
-    face: convertToParent(frames, points.face),
-    center: convertToParent(frames, points.center),
+    leftHand: convertToParent(transforms, leftHand!),
+    rightHand: convertToParent(transforms, rightHand!),
+    betweenHands: convertToParent(transforms, mixPoints(leftHand!, rightHand!, 0.5)),
+    headTop: convertToParent(transforms, points.headTop),
+    face: convertToParent(transforms, points.face),
+    center: convertToParent(transforms, points.center),
   };
 }
 
 /** Fills an ellipse with `rgb`, such as `255,77,98`, fading from `opacity` to 0 at its edge. */
-export function drawGlow(context: SKRSContext2D, ellipse: Frame, rgb: string, opacity: number) {
-  drawInFrames(context, [ellipse], () => {
+export function drawSoftEllipse(
+  context: SKRSContext2D,
+  ellipse: Transform,
+  rgb: string,
+  opacity: number,
+) {
+  drawTransformed(context, [ellipse], () => {
     const gradient = context.createRadialGradient(0, 0, 0, 0, 0, 1);
     gradient.addColorStop(0, `rgba(${rgb},${opacity})`);
     gradient.addColorStop(0.4, `rgba(${rgb},${opacity * 0.63})`);
@@ -61,13 +66,13 @@ export function drawGlow(context: SKRSContext2D, ellipse: Frame, rgb: string, op
   });
 }
 
-function drawGroundShadow(context: SKRSContext2D, pose: CharacterPose, radius: number): void {
+function drawCharacterShadow(context: SKRSContext2D, pose: CharacterPose, radius: number): void {
   const { hasShadow = true, jump = 0, rotation = 0 } = pose;
   const strength = 1 - 0.6 * clampValue(jump / SHADOW_FADE_HEIGHT_PX);
   if (hasShadow) {
     const radiusX = radius * strength;
-    const ellipse = createFrame(pose, rotation, radiusX, radiusX * SHADOW_FLATNESS);
-    drawGlow(context, ellipse, '52,40,90', 0.5 * strength);
+    const ellipse = createTransform(pose, rotation, radiusX, radiusX * SHADOW_FLATNESS);
+    drawSoftEllipse(context, ellipse, '52,40,90', 0.5 * strength);
   }
 }
 
@@ -91,7 +96,7 @@ export function drawCharacter(
   }
   context.save();
   context.globalAlpha = opacity;
-  drawGroundShadow(context, pose, layers.shadowRadius);
+  drawCharacterShadow(context, pose, layers.shadowRadius);
   drawAsOneLayer(context, layers.drawBody);
   pose.drawHeld?.(layers.anchors);
   drawAsOneLayer(context, layers.drawHands);

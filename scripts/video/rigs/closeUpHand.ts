@@ -4,8 +4,8 @@ import { drawAsOneLayer } from './character';
 import { DEGUL_ARM_STYLE } from './degulStyle';
 import {
   clampValue,
-  createFrame,
-  drawInFrames,
+  createTransform,
+  drawTransformed,
   getSide,
   mirrorAngle,
   movePoint,
@@ -61,7 +61,7 @@ export function drawHand(context: SKRSContext2D, pose: CloseUpHandPose): void {
   context.save();
   context.globalAlpha *= clampValue(pose.opacity ?? 1);
   drawAsOneLayer(context, target =>
-    drawInFrames(target, [createFrame(pose, 0, scale)], () => {
+    drawTransformed(target, [createTransform(pose, 0, scale)], () => {
       drawTube(target, { ...style.limb, width }, () => {
         target.moveTo(sleeveEnd.x, sleeveEnd.y);
         target.quadraticCurveTo(bend.x, bend.y, bendEnd.x, bendEnd.y);

@@ -3,7 +3,7 @@ import { drawArtPart } from '../sprites';
 import { drawGoggles, drawSweat } from './accessories';
 import { resolveAction } from './action';
 import { drawArmsBehind, drawHandsInFront, drawSleevesInFront, solveArm, type Arm } from './arms';
-import { createAnchors, createRootFrame, drawCharacter, getTrailingScale } from './character';
+import { createAnchors, createRootTransform, drawCharacter, getTrailingScale } from './character';
 import {
   DEGUL_ARM,
   DEGUL_ARM_STYLE,
@@ -18,12 +18,12 @@ import { solveGait, type Gait } from './gait';
 import {
   clampValue,
   convertToParent,
-  createFrame,
-  drawInFrames,
+  createTransform,
+  drawTransformed,
+  getOscillation,
   getSide,
   mixValues,
   ORIGIN,
-  oscillate,
   SIDES,
   type Point,
   type Side,
@@ -82,13 +82,13 @@ export function solveDegul(pose: DegulPose) {
   const scale = size / RIG_HEIGHT;
   const action = resolveAction(pose);
   const gait = solveGait(pose, scale, STEP_LENGTH);
-  const root = createRootFrame(pose, scale);
+  const root = createRootTransform(pose, scale);
   const lean = action.lean + gait.motion * (gait.isRunning ? 0.16 : 0.05) + gait.swing * 0.03;
   const drop = CROUCH_DEPTH * crouch + 14 * action.brace + 11 * gait.spread + 2 * action.breath;
   const height = mixValues(RIG_HEIGHT - BALL_RADIUS - drop, BALL_RADIUS, Math.max(sit, curl));
   const center = { x: 110 * Math.sin(lean) * (1 - Math.max(sit, curl)), y: -height };
   const roll = rollDistance / scale / BALL_RADIUS;
-  const body = createFrame(center, lean + curl * Math.atan2(Math.sin(roll), Math.cos(roll)));
+  const body = createTransform(center, lean + curl * Math.atan2(Math.sin(roll), Math.cos(roll)));
   const legs = solveLegs(DEGUL_LEG, {
     action,
     gait,
@@ -120,7 +120,7 @@ function drawHead(context: SKRSContext2D, pose: DegulPose, rig: DegulRig): void 
   const turn = clampValue(action.facing * 0.85 + face.gaze.x * 0.25, -1, 1);
   const faceCenter = { x: 26 * turn, y: 12 + 4 * face.gaze.y };
   const trailingScale = getTrailingScale(action.facing);
-  const flutter = 0.05 * oscillate(time, 0.7) - 0.2 * gait.spread + 0.3 * action.airborne;
+  const flutter = 0.05 * getOscillation(time, 0.7) - 0.2 * gait.spread + 0.3 * action.airborne;
   const knot = {
     x: -134 * getSide(trailingScale),
     y: -88,
@@ -130,7 +130,9 @@ function drawHead(context: SKRSContext2D, pose: DegulPose, rig: DegulRig): void 
   drawArtPart(context, ART, tailsId, { ...knot, rotation: flutter * trailingScale });
   // The ball does not turn with the face, so its light stays at the upper left.
   drawArtPart(context, ART, 'ball', { rotation: -body.rotation - root.rotation });
-  drawInFrames(context, [createFrame(faceCenter)], () => drawFace(context, DEGUL_FACE, face, turn));
+  drawTransformed(context, [createTransform(faceCenter)], () =>
+    drawFace(context, DEGUL_FACE, face, turn),
+  );
   drawArtPart(context, ART, 'headband');
   drawArtPart(context, ART, 'knot', knot);
   drawArtPart(context, ART, 'badge', { x: faceCenter.x, y: -99 + Math.abs(turn) });
@@ -156,12 +158,12 @@ export function drawDegul(context: SKRSContext2D, pose: DegulPose): void {
   const { root, body, legs, anchors } = rig;
   // While curling, the limbs shrink towards the centre, behind the ball.
   const retraction = mixValues(1, RETRACTED_SCALE, curl ** 3);
-  const legFrame = createFrame(
+  const legTransform = createTransform(
     { x: body.x * (1 - retraction), y: body.y * (1 - retraction) },
     0,
     retraction,
   );
-  const armFrames = [root, body, createFrame(ORIGIN, 0, retraction)];
+  const armTransforms = [root, body, createTransform(ORIGIN, 0, retraction)];
   const arms =
     curl > 0
       ? rig.arms.map(arm => ({ ...arm, isLimbInFront: false, isHandInFront: false }))
@@ -170,7 +172,7 @@ export function drawDegul(context: SKRSContext2D, pose: DegulPose): void {
 
   function drawLegs(target: SKRSContext2D): void {
     const style = { ...DEGUL_LEG_STYLE, hasShadow: areLegsInFront };
-    drawInFrames(target, [root, legFrame], () =>
+    drawTransformed(target, [root, legTransform], () =>
       legs.forEach(leg => drawLeg(target, leg, style, DEGUL_SHOE)),
     );
   }
@@ -180,18 +182,20 @@ export function drawDegul(context: SKRSContext2D, pose: DegulPose): void {
     shadowRadius: 170 * rig.scale,
     drawBody: target => {
       if (curl < 1) {
-        drawInFrames(target, armFrames, () => drawArmsBehind(target, arms, DEGUL_ARM_STYLE));
+        drawTransformed(target, armTransforms, () => drawArmsBehind(target, arms, DEGUL_ARM_STYLE));
       }
       if (curl < 1 && !areLegsInFront) {
         drawLegs(target);
       }
-      drawInFrames(target, [root, body], () => drawHead(target, pose, rig));
+      drawTransformed(target, [root, body], () => drawHead(target, pose, rig));
       if (areLegsInFront) {
         drawLegs(target);
       }
-      drawInFrames(target, armFrames, () => drawSleevesInFront(target, arms, DEGUL_ARM_STYLE));
+      drawTransformed(target, armTransforms, () =>
+        drawSleevesInFront(target, arms, DEGUL_ARM_STYLE),
+      );
     },
     drawHands: target =>
-      drawInFrames(target, armFrames, () => drawHandsInFront(target, arms, DEGUL_ARM_STYLE)),
+      drawTransformed(target, armTransforms, () => drawHandsInFront(target, arms, DEGUL_ARM_STYLE)),
   });
 }

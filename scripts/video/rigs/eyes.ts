@@ -1,7 +1,14 @@
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
-import { drawGlow } from './character';
+import { drawSoftEllipse } from './character';
 import type { EyeShape } from './expressions';
-import { createFrame, drawInFrames, FULL_TURN, ORIGIN, type Point, type Side } from './geometry';
+import {
+  createTransform,
+  drawTransformed,
+  FULL_TURN,
+  ORIGIN,
+  type Point,
+  type Side,
+} from './geometry';
 import { drawTube } from './tube';
 
 const LID_COLOR = '#55261E';
@@ -53,7 +60,7 @@ function drawIris(context: SKRSContext2D, { irisColors }: EyeStyle): void {
 
 function drawLid(context: SKRSContext2D, style: EyeStyle, side: Side): void {
   if (!style.isHuman) {
-    drawGlow(context, createFrame({ x: 0, y: -2 }, 0, 52, 57), '138,42,0', 1);
+    drawSoftEllipse(context, createTransform({ x: 0, y: -2 }, 0, 52, 57), '138,42,0', 1);
     context.fillStyle = LID_COLOR;
     fillEllipse(context, { x: 0, y: -3 }, 36, 41);
     return;
@@ -61,7 +68,7 @@ function drawLid(context: SKRSContext2D, style: EyeStyle, side: Side): void {
   context.fillStyle = LID_COLOR;
   context.fill(HUMAN_LID);
   if (style.hasLashes) {
-    drawInFrames(context, [createFrame(ORIGIN, 0, side, 1)], () => {
+    drawTransformed(context, [createTransform(ORIGIN, 0, side, 1)], () => {
       context.strokeStyle = LID_COLOR;
       context.lineWidth = 6.5;
       context.lineCap = 'round';
@@ -77,16 +84,22 @@ function drawOpenEye(context: SKRSContext2D, style: EyeStyle, state: EyeState): 
     x: gaze.x * GAZE_RANGE - side * CONVERGENCE * (1 - Math.abs(gaze.x) / 2),
     y: gaze.y * GAZE_RANGE + (style.isHuman ? -2 : 2),
   };
-  drawInFrames(context, [createFrame({ x: 0, y: 14 * (1 - openness) }, 0, 1, openness)], () => {
-    drawLid(context, style, side);
-    const sclera = context.createRadialGradient(0, 8, 28, 0, 8, 48);
-    sclera.addColorStop(0, '#FFFFFF');
-    sclera.addColorStop(1, '#E3D6E2');
-    context.fillStyle = sclera;
-    context.fill(outline);
-    context.clip(outline);
-    drawInFrames(context, [createFrame(irisCenter, 0, irisScale)], () => drawIris(context, style));
-  });
+  drawTransformed(
+    context,
+    [createTransform({ x: 0, y: 14 * (1 - openness) }, 0, 1, openness)],
+    () => {
+      drawLid(context, style, side);
+      const sclera = context.createRadialGradient(0, 8, 28, 0, 8, 48);
+      sclera.addColorStop(0, '#FFFFFF');
+      sclera.addColorStop(1, '#E3D6E2');
+      context.fillStyle = sclera;
+      context.fill(outline);
+      context.clip(outline);
+      drawTransformed(context, [createTransform(irisCenter, 0, irisScale)], () =>
+        drawIris(context, style),
+      );
+    },
+  );
 }
 
 /** Draws an eye 72 units wide at the origin. */

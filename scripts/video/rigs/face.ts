@@ -1,19 +1,19 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 import type { Action } from './action';
-import { drawGlow } from './character';
+import { drawSoftEllipse } from './character';
 import type { Expression } from './expressions';
 import { drawEye, type EyeStyle } from './eyes';
 import {
   convertToLocal,
-  createFrame,
-  drawInFrames,
+  createTransform,
+  drawTransformed,
   getDistance,
   mirrorPoint,
-  offsetPoint,
   ORIGIN,
   SIDES,
-  type Frame,
+  translatePoint,
   type Point,
+  type Transform,
 } from './geometry';
 import { drawMouth, getSpeechOpenness } from './mouth';
 import type { CharacterPose } from './pose';
@@ -41,8 +41,12 @@ export interface FaceState {
   speechOpenness?: number;
 }
 
-/** `frames` lead from the stage to the head, whose origin is near the eyes. */
-export function resolveFace(pose: CharacterPose, action: Action, frames: Frame[]): FaceState {
+/** `transforms` lead from the stage to the head, whose origin is near the eyes. */
+export function resolveFace(
+  pose: CharacterPose,
+  action: Action,
+  transforms: Transform[],
+): FaceState {
   const { expression, facing } = action;
   const speechOpenness = pose.isTalking ? getSpeechOpenness(pose.time) : undefined;
   const state = { expression, time: pose.time, speechOpenness };
@@ -50,7 +54,7 @@ export function resolveFace(pose: CharacterPose, action: Action, frames: Frame[]
     const gazeX = expression.gaze.x === 0 ? facing * 0.6 : expression.gaze.x;
     return { ...state, gaze: { x: gazeX, y: expression.gaze.y } };
   }
-  const offset = convertToLocal(frames, pose.lookAt);
+  const offset = convertToLocal(transforms, pose.lookAt);
   const distance = Math.max(FULL_GAZE_DISTANCE, getDistance(ORIGIN, offset));
   return { ...state, gaze: { x: offset.x / distance, y: offset.y / distance } };
 }
@@ -64,8 +68,8 @@ export function drawEyebrows(context: SKRSContext2D, { brow }: FaceStyle, state:
   const { browTilt, browSkew, browLift } = state.expression;
   const emphasis = state.speechOpenness === undefined ? 0 : 1.5 + 1.5 * Math.sin(state.time * 5);
   for (const side of SIDES) {
-    const center = offsetPoint(mirrorPoint(brow, side), 0, -browLift - emphasis);
-    drawInFrames(context, [createFrame(center, browSkew - side * browTilt)], () =>
+    const center = translatePoint(mirrorPoint(brow, side), 0, -browLift - emphasis);
+    drawTransformed(context, [createTransform(center, browSkew - side * browTilt)], () =>
       drawTube(context, brow, () => {
         context.moveTo(-brow.halfLength, 2);
         context.quadraticCurveTo(0, -brow.halfLength / 3, brow.halfLength, 2);
@@ -79,8 +83,10 @@ export function drawEyes(context: SKRSContext2D, style: FaceStyle, state: FaceSt
   const openness = getEyeOpenness(state.time, style.blinkIntervalSeconds);
   for (const side of SIDES) {
     const shape = side < 0 ? leftEye : rightEye;
-    drawInFrames(context, [createFrame({ x: side * style.eyeX, y: 0 }, 0, style.eyeScale)], () =>
-      drawEye(context, style, { shape, side, openness, irisScale, gaze: state.gaze }),
+    drawTransformed(
+      context,
+      [createTransform({ x: side * style.eyeX, y: 0 }, 0, style.eyeScale)],
+      () => drawEye(context, style, { shape, side, openness, irisScale, gaze: state.gaze }),
     );
   }
 }
@@ -92,15 +98,20 @@ export function drawFace(context: SKRSContext2D, style: FaceStyle, state: FaceSt
     for (const side of SIDES) {
       const center = { x: cheek.x * side * (1 - 0.2 * Math.max(0, turn * side)), y: cheek.y };
       const { radius, rgb, opacity } = cheek;
-      drawGlow(context, createFrame(center, 0, radius, radius * 0.73), rgb, opacity);
-      const shine = createFrame(offsetPoint(center, -6, -8), -0.35, radius * 0.32, radius * 0.18);
-      drawGlow(context, shine, '255,255,255', style.isHuman ? 0 : 0.6);
+      drawSoftEllipse(context, createTransform(center, 0, radius, radius * 0.73), rgb, opacity);
+      const shine = createTransform(
+        translatePoint(center, -6, -8),
+        -0.35,
+        radius * 0.32,
+        radius * 0.18,
+      );
+      drawSoftEllipse(context, shine, '255,255,255', style.isHuman ? 0 : 0.6);
     }
   }
   drawEyes(context, style, state);
   drawEyebrows(context, style, state);
   if (mouth) {
-    drawInFrames(context, [createFrame({ x: 0, y: mouth.y }, 0, mouth.scale)], () =>
+    drawTransformed(context, [createTransform({ x: 0, y: mouth.y }, 0, mouth.scale)], () =>
       drawMouth(context, state.expression.mouth, state.speechOpenness),
     );
   }

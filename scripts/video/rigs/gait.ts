@@ -1,4 +1,4 @@
-import { clampValue, mixValues, smoothStep, type Side } from './geometry';
+import { clampValue, getSmoothstep, mixValues, type Side } from './geometry';
 import type { WalkerPose } from './pose';
 
 const RUNNING_STEP_FACTOR = 1.6;
@@ -62,7 +62,7 @@ export function solveGait(pose: WalkerPose, scale: number, nominalStepLength: nu
     const footprint = mixValues(
       limitToWalk(passing - 1),
       limitToWalk(passing + 1),
-      smoothStep(progress),
+      getSmoothstep(progress),
     );
     const amplitude = Math.min(1, swingLength);
     return {
@@ -72,7 +72,7 @@ export function solveGait(pose: WalkerPose, scale: number, nominalStepLength: nu
     };
   }
 
-  const envelope = smoothStep(2 * Math.min(position, stepCount - position));
+  const envelope = getSmoothstep(2 * Math.min(position, stepCount - position));
   const swing = Math.sin(Math.PI * position) * envelope;
   return { getFootstep, swing, spread: swing ** 2, motion: direction * envelope, isRunning };
 }

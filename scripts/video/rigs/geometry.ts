@@ -1,7 +1,7 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { clampValue } from '../animation';
 import type { Point } from '../scene';
 
+export { getSmoothstep } from '../../smoothstep';
 export { clampValue, mixPoints, mixValues } from '../animation';
 export type { Point };
 
@@ -9,7 +9,7 @@ export type { Point };
 export type Side = -1 | 1;
 
 /** A local coordinate system: scale, then clockwise rotation, then translation. */
-export interface Frame extends Point {
+export interface Transform extends Point {
   rotation: number;
   scaleX: number;
   scaleY: number;
@@ -19,13 +19,8 @@ export const SIDES: readonly Side[] = [-1, 1];
 export const ORIGIN: Point = { x: 0, y: 0 };
 export const FULL_TURN = 2 * Math.PI;
 
-export function smoothStep(fraction: number): number {
-  const clamped = clampValue(fraction);
-  return clamped * clamped * (3 - 2 * clamped);
-}
-
 /** Returns a sine wave between -1 and 1. */
-export function oscillate(time: number, frequencyHz: number): number {
+export function getOscillation(time: number, frequencyHz: number): number {
   return Math.sin(FULL_TURN * frequencyHz * time);
 }
 
@@ -33,7 +28,7 @@ export function getSide(value: number): Side {
   return value < 0 ? -1 : 1;
 }
 
-export function offsetPoint(point: Point, x: number, y: number): Point {
+export function translatePoint(point: Point, x: number, y: number): Point {
   return { x: point.x + x, y: point.y + y };
 }
 
@@ -55,7 +50,7 @@ export function getAngle(from: Point, to: Point): number {
 }
 
 export function movePoint(point: Point, angle: number, distance: number): Point {
-  return offsetPoint(point, Math.cos(angle) * distance, Math.sin(angle) * distance);
+  return translatePoint(point, Math.cos(angle) * distance, Math.sin(angle) * distance);
 }
 
 export function rotatePoint({ x, y }: Point, angle: number): Point {
@@ -64,37 +59,45 @@ export function rotatePoint({ x, y }: Point, angle: number): Point {
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
-export function createFrame(origin: Point, rotation = 0, scaleX = 1, scaleY = scaleX): Frame {
+export function createTransform(
+  origin: Point,
+  rotation = 0,
+  scaleX = 1,
+  scaleY = scaleX,
+): Transform {
   return { x: origin.x, y: origin.y, rotation, scaleX, scaleY };
 }
 
-/** Converts a point of the last of the nested `frames` to the parent of the first. */
-export function convertToParent(frames: readonly Frame[], point: Point): Point {
-  return frames.reduceRight((local, frame) => {
-    const scaled = { x: local.x * frame.scaleX, y: local.y * frame.scaleY };
-    return offsetPoint(rotatePoint(scaled, frame.rotation), frame.x, frame.y);
+/** Converts a point of the last of the nested `transforms` to the parent of the first. */
+export function convertToParent(transforms: readonly Transform[], point: Point): Point {
+  return transforms.reduceRight((local, transform) => {
+    const scaled = { x: local.x * transform.scaleX, y: local.y * transform.scaleY };
+    return translatePoint(rotatePoint(scaled, transform.rotation), transform.x, transform.y);
   }, point);
 }
 
 /** The inverse of `convertToParent`. */
-export function convertToLocal(frames: readonly Frame[], point: Point): Point {
-  return frames.reduce((outer, frame) => {
-    const rotated = rotatePoint(offsetPoint(outer, -frame.x, -frame.y), -frame.rotation);
-    return { x: rotated.x / frame.scaleX, y: rotated.y / frame.scaleY };
+export function convertToLocal(transforms: readonly Transform[], point: Point): Point {
+  return transforms.reduce((outer, transform) => {
+    const rotated = rotatePoint(
+      translatePoint(outer, -transform.x, -transform.y),
+      -transform.rotation,
+    );
+    return { x: rotated.x / transform.scaleX, y: rotated.y / transform.scaleY };
   }, point);
 }
 
-/** Calls `draw` with the coordinates of the last of the nested `frames`. */
-export function drawInFrames(
+/** Calls `draw` with the coordinates of the last of the nested `transforms`. */
+export function drawTransformed(
   context: SKRSContext2D,
-  frames: readonly Frame[],
+  transforms: readonly Transform[],
   draw: () => void,
 ): void {
   context.save();
-  for (const frame of frames) {
-    context.translate(frame.x, frame.y);
-    context.rotate(frame.rotation);
-    context.scale(frame.scaleX, frame.scaleY);
+  for (const transform of transforms) {
+    context.translate(transform.x, transform.y);
+    context.rotate(transform.rotation);
+    context.scale(transform.scaleX, transform.scaleY);
   }
   draw();
   context.restore();

@@ -1,12 +1,12 @@
 import type { ExpressionName } from './expressions';
 import {
   getAngle,
+  getOscillation,
+  getSmoothstep,
   mirrorAngle,
   mirrorPoint,
   movePoint,
-  offsetPoint,
-  oscillate,
-  smoothStep,
+  translatePoint,
   type Point,
   type Side,
 } from './geometry';
@@ -84,15 +84,15 @@ const DEFINITIONS = {
   wave: {
     lean: -0.06,
     getHandGoal: limitToLeadHand(({ landmarks: { wave, handGap }, side, time }) => {
-      const sway = oscillate(time, 2);
-      const point = offsetPoint(wave, sway * handGap * 0.45, sway * handGap * 0.15);
+      const sway = getOscillation(time, 2);
+      const point = translatePoint(wave, sway * handGap * 0.45, sway * handGap * 0.15);
       return createGoal(point, side, 'open', -1.15 + sway * 0.35);
     }),
   },
   cheer: {
     expression: 'cheer',
     getHandGoal: ({ landmarks: { cheer, handGap }, side, time }) =>
-      createGoal(offsetPoint(cheer, 0, oscillate(time, 2.2) * handGap * 0.3), side, 'open'),
+      createGoal(translatePoint(cheer, 0, getOscillation(time, 2.2) * handGap * 0.3), side, 'open'),
   },
   think: {
     expression: 'think',
@@ -149,7 +149,11 @@ const DEFINITIONS = {
     isLevel: true,
     getHandGoal: input => {
       const offset = input.landmarks.handGap * -input.side * input.direction;
-      return { point: offsetPoint(getWorkPoint(input), 0, offset), shape: 'push', isHolding: true };
+      return {
+        point: translatePoint(getWorkPoint(input), 0, offset),
+        shape: 'push',
+        isHolding: true,
+      };
     },
   },
   pull: {
@@ -158,7 +162,7 @@ const DEFINITIONS = {
     isBraced: true,
     isLevel: true,
     getHandGoal: input => ({
-      point: offsetPoint(getWorkPoint(input), input.landmarks.handGap * input.side, 0),
+      point: translatePoint(getWorkPoint(input), input.landmarks.handGap * input.side, 0),
       shape: 'grip',
       isHolding: true,
     }),
@@ -166,7 +170,7 @@ const DEFINITIONS = {
   lift: {
     isLevel: true,
     getHandGoal: ({ landmarks: { belly }, side, target, halfGrip }) => ({
-      point: offsetPoint(target ?? { x: 0, y: belly.y }, (halfGrip ?? belly.x) * side, 0),
+      point: translatePoint(target ?? { x: 0, y: belly.y }, (halfGrip ?? belly.x) * side, 0),
       shape: 'grip',
       isHolding: true,
     }),
@@ -194,7 +198,7 @@ export function blendGestures(
   const weights: GestureWeights = {};
   let remainingWeight = 1;
   for (const [startTime, name] of [...timeline].reverse()) {
-    const weight = remainingWeight * smoothStep((time - startTime) / BLEND_SECONDS);
+    const weight = remainingWeight * getSmoothstep((time - startTime) / BLEND_SECONDS);
     remainingWeight -= weight;
     if (name !== 'rest' && weight > 0) {
       weights[name] = (weights[name] ?? 0) + weight;

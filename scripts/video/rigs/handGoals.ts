@@ -3,15 +3,15 @@ import {
   clampValue,
   convertToLocal,
   convertToParent,
-  createFrame,
+  createTransform,
   getDistance,
   getSide,
   mirrorAngle,
   movePoint,
   ORIGIN,
-  type Frame,
   type Point,
   type Side,
+  type Transform,
 } from './geometry';
 import { GESTURES, type HandGoal, type Landmarks } from './gestures';
 import { HAND_SHAPES, type HandShapeName } from './handShapes';
@@ -23,8 +23,8 @@ const CROSSING_DIP = 2.8;
 export interface Skeleton {
   pose: CharacterPose;
   action: Action;
-  root: Frame;
-  body: Frame;
+  root: Transform;
+  body: Transform;
 }
 
 export interface HandGoalInput {
@@ -49,7 +49,7 @@ type WeightedGoal = HandGoal & { weight: number };
 
 function listGestureGoals(skeleton: Skeleton, { landmarks, side }: HandGoalInput): WeightedGoal[] {
   const { pose, action, root, body } = skeleton;
-  const level = createFrame(ORIGIN, -body.rotation);
+  const level = createTransform(ORIGIN, -body.rotation);
   const input = {
     landmarks,
     side,

@@ -1,5 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
-import { offsetPoint, rotatePoint, type Point, type Side } from './geometry';
+import { rotatePoint, translatePoint, type Point, type Side } from './geometry';
 import { HAND_SHAPES, type HandShapeName } from './handShapes';
 import { createFill, createStroke, drawLumps, type Lump } from './lumps';
 
@@ -55,7 +55,7 @@ export function getContactOffset({ shape, rotation, mirror, scale }: Omit<Hand, 
 
 export function getContactPoint(hand: Hand): Point {
   const { x, y } = getContactOffset(hand);
-  return offsetPoint(hand.wrist, x, y);
+  return translatePoint(hand.wrist, x, y);
 }
 
 export function drawHandShape(context: SKRSContext2D, hand: Hand, style: HandStyle): void {

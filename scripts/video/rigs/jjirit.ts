@@ -4,9 +4,16 @@ import { drawGoggles } from './accessories';
 import { resolveAction } from './action';
 import { drawArmsBehind, drawHandsInFront, drawSleevesInFront, solveArm } from './arms';
 import type { ArmSpec, ArmStyle } from './arms';
-import { createAnchors, createRootFrame, drawCharacter, drawGlow } from './character';
+import { createAnchors, createRootTransform, drawCharacter, drawSoftEllipse } from './character';
 import { drawFace, resolveFace, type FaceStyle } from './face';
-import { clampValue, createFrame, drawInFrames, ORIGIN, oscillate, SIDES } from './geometry';
+import {
+  clampValue,
+  createTransform,
+  drawTransformed,
+  getOscillation,
+  ORIGIN,
+  SIDES,
+} from './geometry';
 import type { Landmarks } from './gestures';
 import { blendHandGoals } from './handGoals';
 import type { CharacterAnchors, CharacterPose } from './pose';
@@ -68,11 +75,11 @@ export interface JjiritPose extends CharacterPose {
 function solveJjirit(pose: JjiritPose) {
   const scale = (pose.size ?? DEFAULT_SIZE_PX) / RIG_HEIGHT;
   const action = resolveAction(pose);
-  const root = createRootFrame(pose, scale);
-  const hover = HOVER_HEIGHT + HOVER_AMPLITUDE * oscillate(pose.time, HOVER_FREQUENCY_HZ);
+  const root = createRootTransform(pose, scale);
+  const hover = HOVER_HEIGHT + HOVER_AMPLITUDE * getOscillation(pose.time, HOVER_FREQUENCY_HZ);
   // The arms and the tilt lag the hover by a quarter of a cycle.
-  const lag = oscillate(pose.time - 0.25 / HOVER_FREQUENCY_HZ, HOVER_FREQUENCY_HZ);
-  const body = createFrame({ x: 0, y: -CENTER_HEIGHT - hover }, action.lean + 0.025 * lag);
+  const lag = getOscillation(pose.time - 0.25 / HOVER_FREQUENCY_HZ, HOVER_FREQUENCY_HZ);
+  const body = createTransform({ x: 0, y: -CENTER_HEIGHT - hover }, action.lean + 0.025 * lag);
   const arms = SIDES.map(side => {
     const restPoint = { x: side * LANDMARKS.rest.x, y: LANDMARKS.rest.y - 10 * lag };
     const input = { landmarks: LANDMARKS, side, restPoint, pivot: ORIGIN };
@@ -102,17 +109,17 @@ export function drawJjirit(context: SKRSContext2D, pose: JjiritPose): void {
   const { action, root, body, arms, anchors, scale } = solveJjirit(pose);
   const face = resolveFace(pose, action, [root, body]);
   const turn = clampValue(action.facing * 0.7 + face.gaze.x * 0.3, -1, 1);
-  const faceFrame = createFrame({ x: 18 * turn, y: -28 + 4 * face.gaze.y }, -0.05);
+  const faceTransform = createTransform({ x: 18 * turn, y: -28 + 4 * face.gaze.y }, -0.05);
 
   function drawBody(target: SKRSContext2D): void {
-    drawGlow(target, createFrame(ORIGIN, 0, GLOW_RADIUS), '255,230,107', 0.55 * glow);
+    drawSoftEllipse(target, createTransform(ORIGIN, 0, GLOW_RADIUS), '255,230,107', 0.55 * glow);
     for (const { groupId, x, y, frequencyHz } of SPARKS) {
-      const pulse = oscillate(time, frequencyHz);
+      const pulse = getOscillation(time, frequencyHz);
       drawArtPart(target, ART, groupId, { x, y, scale: glow * (0.8 + 0.2 * pulse) });
     }
     drawArmsBehind(target, arms, ARM_STYLE);
     drawArtPart(target, ART, 'body');
-    drawInFrames(target, [faceFrame], () => {
+    drawTransformed(target, [faceTransform], () => {
       drawFace(target, FACE, face, turn);
       if (pose.hasGoggles) {
         drawGoggles(target, { x: 0, y: -2, scale: 1.26, headRadius: 130, color: 'mint' });
@@ -124,8 +131,8 @@ export function drawJjirit(context: SKRSContext2D, pose: JjiritPose): void {
   drawCharacter(context, pose, {
     anchors,
     shadowRadius: 130 * scale,
-    drawBody: target => drawInFrames(target, [root, body], () => drawBody(target)),
+    drawBody: target => drawTransformed(target, [root, body], () => drawBody(target)),
     drawHands: target =>
-      drawInFrames(target, [root, body], () => drawHandsInFront(target, arms, ARM_STYLE)),
+      drawTransformed(target, [root, body], () => drawHandsInFront(target, arms, ARM_STYLE)),
   });
 }

@@ -1,7 +1,7 @@
 import { Path2D, type SKRSContext2D } from '@napi-rs/canvas';
 import { drawArtPart } from '../sprites';
 import type { MouthShape } from './expressions';
-import { createFrame, drawInFrames, FULL_TURN, mixValues, oscillate } from './geometry';
+import { createTransform, drawTransformed, FULL_TURN, getOscillation, mixValues } from './geometry';
 import { drawTube } from './tube';
 
 const SMILE_OUTLINE = new Path2D(
@@ -27,12 +27,12 @@ function isClosed(shape: MouthShape): shape is keyof typeof CLOSED_CURVES {
 
 /** Returns 0 to 1 at about the rate of spoken syllables, irregularly. */
 export function getSpeechOpenness(time: number): number {
-  return 0.5 + 0.5 * Math.sin(FULL_TURN * 4.2 * time + 1.6 * oscillate(time, 1.1));
+  return 0.5 + 0.5 * Math.sin(FULL_TURN * 4.2 * time + 1.6 * getOscillation(time, 1.1));
 }
 
 function drawOpenMouth(context: SKRSContext2D, outline: Path2D): void {
   context.lineJoin = 'round';
-  drawInFrames(context, [createFrame({ x: 0, y: 3 })], () => {
+  drawTransformed(context, [createTransform({ x: 0, y: 3 })], () => {
     context.strokeStyle = 'rgba(255,226,168,0.55)';
     context.lineWidth = 5;
     context.stroke(outline);
@@ -72,7 +72,7 @@ export function drawMouth(context: SKRSContext2D, shape: MouthShape, speechOpenn
   }
   const openness = speechOpenness ?? 1;
   const size = shape === 'laugh' ? 1.28 : 1;
-  const frame = createFrame(
+  const transform = createTransform(
     { x: 0, y: 8 * (1 - openness) },
     0,
     size * mixValues(0.8, 1, openness),
@@ -81,5 +81,5 @@ export function drawMouth(context: SKRSContext2D, shape: MouthShape, speechOpenn
   const outline = isClosed(shape)
     ? OPEN_OUTLINES[shape === 'sad' ? 'frown' : 'smile']
     : OPEN_OUTLINES[shape];
-  drawInFrames(context, [frame], () => drawOpenMouth(context, outline));
+  drawTransformed(context, [transform], () => drawOpenMouth(context, outline));
 }

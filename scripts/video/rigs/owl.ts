@@ -2,18 +2,18 @@ import type { SKRSContext2D } from '@napi-rs/canvas';
 import { drawArtPart } from '../sprites';
 import { drawGoggles } from './accessories';
 import { resolveAction } from './action';
-import { createAnchors, createRootFrame, drawCharacter } from './character';
+import { createAnchors, createRootTransform, drawCharacter } from './character';
 import type { MouthShape } from './expressions';
 import { drawEyebrows, drawEyes, resolveFace, type FaceState, type FaceStyle } from './face';
 import { solveGait } from './gait';
 import {
   clampValue,
   convertToParent,
-  createFrame,
-  drawInFrames,
+  createTransform,
+  drawTransformed,
+  getOscillation,
   mixValues,
   ORIGIN,
-  oscillate,
   SIDES,
   type Point,
 } from './geometry';
@@ -56,13 +56,13 @@ function solveOwl(pose: OwlPose) {
   const scale = size / RIG_HEIGHT;
   const action = resolveAction(pose);
   const gait = solveGait(pose, scale, STEP_LENGTH);
-  const root = createRootFrame(pose, scale);
+  const root = createRootTransform(pose, scale);
   const lean = action.lean + 0.06 * gait.swing;
-  const flapLift = 8 * fly * oscillate(pose.time, FLAP_FREQUENCY_HZ);
+  const flapLift = 8 * fly * getOscillation(pose.time, FLAP_FREQUENCY_HZ);
   const height = CENTER_HEIGHT - LEG_HEIGHT * Math.max(sit, crouch) + flapLift;
   const stretch = 1 + 0.01 * action.breath;
   const center = { x: 120 * Math.sin(lean), y: -height * stretch };
-  const body = createFrame(center, lean, 1, stretch);
+  const body = createTransform(center, lean, 1, stretch);
   const skeleton = { pose, action, root, body };
   // `think` brings the leading wing to the beak, so the wand is put away.
   const wandScale = hasWand ? 1 - clampValue(2 * (action.weights.think ?? 0)) : 0;
@@ -111,8 +111,8 @@ function drawOwlFace(context: SKRSContext2D, face: FaceState, hasGoggles: boolea
       scale: mixValues(0.9, 1, openness),
     });
   }
-  const upperBeak = createFrame({ x: 0, y: 6 * openness }, 0, 1, 1 - 0.25 * openness);
-  drawInFrames(context, [upperBeak], () => drawArtPart(context, OWL_ART, 'beak'));
+  const upperBeak = createTransform({ x: 0, y: 6 * openness }, 0, 1, 1 - 0.25 * openness);
+  drawTransformed(context, [upperBeak], () => drawArtPart(context, OWL_ART, 'beak'));
 }
 
 export function getOwlAnchors(pose: OwlPose): OwlAnchors {
@@ -122,9 +122,9 @@ export function getOwlAnchors(pose: OwlPose): OwlAnchors {
 export function drawOwl(context: SKRSContext2D, pose: OwlPose): void {
   const rig = solveOwl(pose);
   const { action, gait, root, body, wings, wand, wandScale, anchors } = rig;
-  const face = resolveFace(pose, action, [root, body, createFrame({ x: 0, y: EYE_Y })]);
+  const face = resolveFace(pose, action, [root, body, createTransform({ x: 0, y: EYE_Y })]);
   const turn = clampValue(action.facing * 0.8 + face.gaze.x * 0.25, -1, 1);
-  const faceFrame = createFrame(
+  const faceTransform = createTransform(
     { x: 12 * turn, y: EYE_Y + 3 * face.gaze.y },
     0,
     1 - 0.04 * turn ** 2,
@@ -135,7 +135,9 @@ export function drawOwl(context: SKRSContext2D, pose: OwlPose): void {
   function drawTorso(target: SKRSContext2D): void {
     drawArtPart(target, OWL_ART, 'body');
     drawArtPart(target, OWL_ART, 'bow-tie', { x: 10 * turn, y: 41 });
-    drawInFrames(target, [faceFrame], () => drawOwlFace(target, face, pose.hasGoggles ?? false));
+    drawTransformed(target, [faceTransform], () =>
+      drawOwlFace(target, face, pose.hasGoggles ?? false),
+    );
     const rotation = -0.1 - 0.05 * gait.swing - 0.3 * action.lean;
     drawArtPart(target, OWL_ART, 'cap', { x: 6 * turn, y: -208 - 8 * action.airborne, rotation });
   }
@@ -144,7 +146,9 @@ export function drawOwl(context: SKRSContext2D, pose: OwlPose): void {
     if (wandScale > 0) {
       const { grip, tip } = wand;
       const localWand = { grip: ORIGIN, tip: { x: tip.x - grip.x, y: tip.y - grip.y } };
-      drawInFrames(target, [createFrame(grip, 0, wandScale)], () => drawWand(target, localWand));
+      drawTransformed(target, [createTransform(grip, 0, wandScale)], () =>
+        drawWand(target, localWand),
+      );
     }
     const farToNear = action.direction > 0 ? [...wings].reverse() : wings;
     farToNear.forEach(wing => drawWing(target, wing));
@@ -155,11 +159,11 @@ export function drawOwl(context: SKRSContext2D, pose: OwlPose): void {
     shadowRadius: 170 * rig.scale,
     drawBody: target => {
       const layers = [
-        () => drawInFrames(target, [root], () => drawFeet(target, pose, rig)),
-        () => drawInFrames(target, [root, body], () => drawTorso(target)),
+        () => drawTransformed(target, [root], () => drawFeet(target, pose, rig)),
+        () => drawTransformed(target, [root, body], () => drawTorso(target)),
       ];
       (areFeetInFront ? layers.reverse() : layers).forEach(drawLayer => drawLayer());
     },
-    drawHands: target => drawInFrames(target, [root, body], () => drawWings(target)),
+    drawHands: target => drawTransformed(target, [root, body], () => drawWings(target)),
   });
 }

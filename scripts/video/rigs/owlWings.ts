@@ -3,18 +3,18 @@ import { drawArtPart } from '../sprites';
 import {
   clampValue,
   convertToLocal,
-  createFrame,
-  drawInFrames,
+  createTransform,
+  drawTransformed,
   getAngle,
   getDistance,
+  getOscillation,
   getSide,
   mirrorAngle,
   mirrorPoint,
   mixPoints,
   movePoint,
-  offsetPoint,
   ORIGIN,
-  oscillate,
+  translatePoint,
   type Point,
   type Side,
 } from './geometry';
@@ -75,9 +75,9 @@ export interface Wand {
 
 export function solveWing(skeleton: Skeleton, side: Side, fly: number, holdsWand: boolean): Wing {
   const { pose, action } = skeleton;
-  const flapAngle = -0.25 + 0.75 * oscillate(pose.time, FLAP_FREQUENCY_HZ);
+  const flapAngle = -0.25 + 0.75 * getOscillation(pose.time, FLAP_FREQUENCY_HZ);
   const restPoint = mixPoints(
-    offsetPoint(
+    translatePoint(
       holdsWand ? WAND_REST_POINT : LANDMARKS.rest,
       2 * action.breath,
       -3 * action.breath,
@@ -94,7 +94,7 @@ export function solveWing(skeleton: Skeleton, side: Side, fly: number, holdsWand
   // A wing that reaches inwards starts lower, so that it stays clear of the face.
   const inward = clampValue((100 - point.x * side) / 60);
   const crossing = clampValue((-point.x * side) / 200);
-  const shoulder = mirrorPoint(offsetPoint(SHOULDER, -190 * crossing, 52 * inward), side);
+  const shoulder = mirrorPoint(translatePoint(SHOULDER, -190 * crossing, 52 * inward), side);
   const length = clampValue(getDistance(shoulder, point), MIN_WING_LENGTH, MAX_WING_LENGTH);
   return { side, shoulder, grip: movePoint(shoulder, getAngle(shoulder, point), length) };
 }
@@ -123,9 +123,9 @@ export function drawWand(context: SKRSContext2D, { grip, tip }: Wand): void {
 
 export function drawWing(context: SKRSContext2D, { side, shoulder, grip }: Wing): void {
   const rotation = getAngle(shoulder, grip);
-  const stretch = createFrame(shoulder, rotation, getDistance(shoulder, grip) / WING_LENGTH, 1);
+  const stretch = createTransform(shoulder, rotation, getDistance(shoulder, grip) / WING_LENGTH, 1);
   const mirror = getSide(grip.x) === side ? side : getSide(-side);
-  drawInFrames(context, [stretch, createFrame(ORIGIN, -rotation)], () =>
+  drawTransformed(context, [stretch, createTransform(ORIGIN, -rotation)], () =>
     drawLumps(context, WING, { ...ORIGIN, rotation, mirror }),
   );
 }

@@ -1,4 +1,5 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
+import { clampValue } from './geometry';
 
 const MAX_BAND_COUNT = 48;
 const BAND_WIDTH_PX = 2.4;
@@ -19,7 +20,7 @@ export interface TubeStyle {
 /** `depth` runs from 0 at the shaded edge to 1 at the highlight. */
 function getBandColor({ color, isGlossy }: TubeStyle, depth: number): string {
   const bounce = 0.45 * Math.max(0, 1 - depth / 0.14);
-  const shade = Math.min(1, Math.max(0, (0.74 - depth) / 0.62)) - bounce;
+  const shade = clampValue((0.74 - depth) / 0.62) - bounce;
   const light = Math.max(0, depth - 0.66) * 1.1;
   const specular = (isGlossy ? 0.34 : 0.1) * depth ** 12;
   const channels = SHADE_TINT.map((tint, index) => {
