@@ -1,6 +1,7 @@
 // Files live in IndexedDB, which unlike the origin private file system also works on an HTTP page
 // opened from another device. Each append is one Blob under the key [path, offset].
 import type { FileSystemService } from '../src/services/fileSystem';
+import { isPathInside } from './isPathInside';
 
 const DATABASE_NAME = 'documentDirectory';
 const STORE_NAME = 'fileParts';
@@ -30,10 +31,6 @@ function getFileKeyRange(path: string): IDBKeyRange {
   return IDBKeyRange.bound([path, 0], [path, Infinity]);
 }
 
-function isInside(filePath: string, path: string): boolean {
-  return filePath === path || filePath.startsWith(`${path}/`);
-}
-
 export function createBrowserFileSystem(): BrowserFileSystem {
   const database = openDatabase();
   const urisByPath = new Map<string, string>();
@@ -48,7 +45,7 @@ export function createBrowserFileSystem(): BrowserFileSystem {
   }
 
   async function listFilesInside(path: string): Promise<string[]> {
-    return (await listAllFiles()).filter(filePath => isInside(filePath, path));
+    return (await listAllFiles()).filter(filePath => isPathInside(filePath, path));
   }
 
   async function readFile(path: string): Promise<Blob> {

@@ -1,4 +1,4 @@
-// Playwright's web server.
+// The `webServer` command of playwright.config.ts.
 import { startReleasePreview } from './startReleasePreview';
 
 void startReleasePreview();

@@ -5,7 +5,7 @@ import { serveDirectory } from '../server/serveDirectory';
 import { startPackHost } from '../server/startPackHost';
 import { RELEASE_PACK_HOST, RELEASE_PREVIEW } from './releasePreviewAddresses';
 
-/** Builds the preview as a release and serves it beside the real pack host. Returns their stop. */
+/** Serves a release build of the preview and the packs. Resolves to a function that stops both. */
 export async function startReleasePreview(): Promise<() => Promise<unknown>> {
   const outputDirectory = path.join(BUILD_DIRECTORY, 'preview');
   await runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory]);

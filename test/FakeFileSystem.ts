@@ -1,9 +1,6 @@
+import { isPathInside } from '../dev/isPathInside';
 import path from 'node:path/posix';
 import type { FileSystemService } from '../src/services/fileSystem';
-
-function isInside(candidatePath: string, parentPath: string): boolean {
-  return candidatePath === parentPath || candidatePath.startsWith(`${parentPath}/`);
-}
 
 /** An in-memory document directory that rejects whatever either phone platform rejects. */
 export class FakeFileSystem implements FileSystemService {
@@ -75,10 +72,10 @@ export class FakeFileSystem implements FileSystemService {
     }
     const getMovedPath = (oldPath: string) => destinationPath + oldPath.slice(sourcePath.length);
     [...this.directories]
-      .filter(directory => isInside(directory, sourcePath))
+      .filter(directory => isPathInside(directory, sourcePath))
       .forEach(directory => this.directories.add(getMovedPath(directory)));
     [...this.files]
-      .filter(([filePath]) => isInside(filePath, sourcePath))
+      .filter(([filePath]) => isPathInside(filePath, sourcePath))
       .forEach(([filePath, bytes]) => this.files.set(getMovedPath(filePath), bytes));
     this.removePath(sourcePath);
   }
@@ -115,7 +112,7 @@ export class FakeFileSystem implements FileSystemService {
 
   private removePath(removedPath: string): void {
     for (const candidatePath of [...this.directories, ...this.files.keys()]) {
-      if (isInside(candidatePath, removedPath)) {
+      if (isPathInside(candidatePath, removedPath)) {
         this.directories.delete(candidatePath);
         this.files.delete(candidatePath);
       }

@@ -53,6 +53,8 @@ export async function startPackManager(environment = createPackEnvironment()) {
   };
 }
 
+export type PackHarness = Awaited<ReturnType<typeof startPackManager>>;
+
 export function getInstalledPaths({ entry, files }: TestPack): string[] {
   return Object.keys(files)
     .map(fileName => `${getInstallDirectory(entry)}/${fileName}`)

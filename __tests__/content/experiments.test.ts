@@ -12,38 +12,38 @@ import {
 } from '../../test/content/contentRules';
 
 describe('EXPERIMENTS', () => {
-  it('matches the schema', () => {
+  test('matches the schema', () => {
     expect(findSchemaErrors(EXPERIMENTS, experimentSchema)).toEqual([]);
   });
 
-  it('lists fourteen experiments in order', () => {
+  test('lists fourteen experiments in order', () => {
     const expectedOrders = Array.from({ length: 14 }, (_, index) => index + 1);
     expect(EXPERIMENTS.map(experiment => experiment.order)).toEqual(expectedOrders);
   });
 
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(findDuplicates(EXPERIMENTS.map(experiment => experiment.id))).toEqual([]);
   });
 
-  it('references existing topics', () => {
+  test('references existing topics', () => {
     expect(
       findInvalidIds(EXPERIMENTS, ({ topicId }) => TOPICS.some(topic => topic.id === topicId)),
     ).toEqual([]);
   });
 
-  it('covers every topic', () => {
+  test('covers every topic', () => {
     expect(
       findInvalidIds(TOPICS, topic => EXPERIMENTS.some(({ topicId }) => topicId === topic.id)),
     ).toEqual([]);
   });
 
-  it('names each video after its experiment', () => {
+  test('names each video after its experiment', () => {
     expect(findInvalidIds(EXPERIMENTS, ({ id, videoAsset }) => videoAsset === `${id}.mp4`)).toEqual(
       [],
     );
   });
 
-  it('references existing thumbnails', () => {
+  test('references existing thumbnails', () => {
     expect(
       findInvalidIds(EXPERIMENTS, ({ thumbnail }) =>
         existsSync(path.join(VIDEO_DIRECTORY, thumbnail)),
@@ -51,11 +51,11 @@ describe('EXPERIMENTS', () => {
     ).toEqual([]);
   });
 
-  it('references bundled images', () => {
+  test('references bundled images', () => {
     expect(findInvalidIds(EXPERIMENTS, hasBundledImage)).toEqual([]);
   });
 
-  it('gives every material a quantity', () => {
+  test('gives every material a quantity', () => {
     expect(
       findInvalidIds(EXPERIMENTS, ({ summary }) =>
         summary.materials.every(material => /\d/.test(material)),
@@ -63,7 +63,7 @@ describe('EXPERIMENTS', () => {
     ).toEqual([]);
   });
 
-  it('has a correctChoiceIndex within the choices', () => {
+  test('has a correctChoiceIndex within the choices', () => {
     expect(
       findInvalidIds(
         EXPERIMENTS,
@@ -72,7 +72,7 @@ describe('EXPERIMENTS', () => {
     ).toEqual([]);
   });
 
-  it('confirms only the correct choice in the responses', () => {
+  test('confirms only the correct choice in the responses', () => {
     expect(
       findInvalidIds(EXPERIMENTS, ({ prediction }) =>
         prediction.choices.every(
@@ -83,23 +83,23 @@ describe('EXPERIMENTS', () => {
     ).toEqual([]);
   });
 
-  it('mentions an adult in the first safety rule', () => {
+  test('mentions an adult in the first safety rule', () => {
     expect(findInvalidIds(EXPERIMENTS, ({ safetyNote }) => /^[^\n]*어른/.test(safetyNote))).toEqual(
       [],
     );
   });
 
-  it('has an adult perform the bottle cap and vinegar rocket experiments', () => {
+  test('has an adult perform the bottle cap and vinegar rocket experiments', () => {
     expect(['e4', 'e12'].map(id => getExperiment(id).adultRole)).toEqual(['performs', 'performs']);
   });
 });
 
 describe('getExperiment', () => {
-  it('returns the experiment with the given id', () => {
+  test('returns the experiment with the given id', () => {
     expect(getExperiment('e12').title).toBe('식초 로켓');
   });
 
-  it('throws on an unknown id', () => {
+  test('throws on an unknown id', () => {
     expect(() => getExperiment('e99')).toThrow('Unknown experiment id: e99');
   });
 });

@@ -65,28 +65,28 @@ const LOCALE_ENTRIES = readTextEntries(path.join(PROJECT_DIRECTORY, 'src/i18n/lo
 const ALL_ENTRIES = [...CONTENT_ENTRIES, ...LOCALE_ENTRIES];
 
 describe('bundled text', () => {
-  it('is in Unicode normalization form C', () => {
+  test('is in Unicode normalization form C', () => {
     expect(findInvalidIds(ALL_ENTRIES, ({ text }) => text === text.normalize('NFC'))).toEqual([]);
   });
 });
 
 describe.each(BODY_FONT_FILES)('%s', fontFile => {
-  it('has every character of the content and the locales', () => {
+  test('has every character of the content and the locales', () => {
     expect(findMissingGlyphs(fontFile, ALL_ENTRIES)).toEqual([]);
   });
 
-  it('has the compatibility jamo', () => {
+  test('has the compatibility jamo', () => {
     expect(findMissingGlyphs(fontFile, [COMPATIBILITY_JAMO])).toEqual([]);
   });
 });
 
 describe(DISPLAY_FONT_FILE, () => {
-  it('has every character of the titles, prompts, tiles and choices', () => {
+  test('has every character of the titles, prompts, tiles and choices', () => {
     const displayEntries = CONTENT_ENTRIES.filter(({ id }) => DISPLAY_FIELD_PATTERN.test(id));
     expect(findMissingGlyphs(DISPLAY_FONT_FILE, displayEntries)).toEqual([]);
   });
 
-  it('has every Hangul syllable of the locales', () => {
+  test('has every Hangul syllable of the locales', () => {
     const hangulEntries = LOCALE_ENTRIES.map(({ id, text }) => ({
       id,
       text: getHangulSyllables(text).join(''),

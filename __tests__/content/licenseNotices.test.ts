@@ -3,17 +3,17 @@ import { getLicenseText, LICENSE_NOTICES } from '../../src/content/licenseNotice
 
 const noticeNames = LICENSE_NOTICES.map(notice => notice.name);
 
-it('has a notice for every runtime dependency', () => {
+test('has a notice for every runtime dependency', () => {
   expect(Object.keys(dependencies).filter(name => !noticeNames.includes(name))).toEqual([]);
 });
 
-it('has a notice for each font and for the sound font', () => {
+test('has a notice for each font and for the sound font', () => {
   expect(noticeNames).toEqual(
     expect.arrayContaining(['Jua', 'Pretendard', 'Ionicons', 'FluidR3 GM SoundFont']),
   );
 });
 
-it('includes the licence terms in every notice', () => {
+test('includes the licence terms in every notice', () => {
   const incompleteNotices = LICENSE_NOTICES.filter(
     notice => !/warrant/i.test(getLicenseText(notice)),
   );

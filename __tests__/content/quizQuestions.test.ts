@@ -51,35 +51,35 @@ function canSpellWord(tiles: string[], word: string): boolean {
 }
 
 describe('QUIZ_QUESTIONS', () => {
-  it('matches the schema', () => {
+  test('matches the schema', () => {
     expect(findSchemaErrors(QUIZ_QUESTIONS, quizQuestionSchema)).toEqual([]);
   });
 
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(findDuplicates(QUIZ_QUESTIONS.map(question => question.id))).toEqual([]);
   });
 
-  it('has unique prompts', () => {
+  test('has unique prompts', () => {
     expect(findDuplicates(QUIZ_QUESTIONS.map(question => question.prompt))).toEqual([]);
   });
 
-  it('references existing topics', () => {
+  test('references existing topics', () => {
     expect(
       findInvalidIds(QUIZ_QUESTIONS, ({ topicId }) => TOPICS.some(topic => topic.id === topicId)),
     ).toEqual([]);
   });
 
-  it('references bundled images', () => {
+  test('references bundled images', () => {
     expect(findInvalidIds(QUIZ_QUESTIONS, hasBundledImage)).toEqual([]);
   });
 });
 
 describe('O/X questions', () => {
-  it('number at least 14 per topic', () => {
+  test('number at least 14 per topic', () => {
     expect(findInvalidIds(TOPICS, topic => countQuestions(OX_QUESTIONS, topic) >= 14)).toEqual([]);
   });
 
-  it('have as many true as false statements per topic', () => {
+  test('have as many true as false statements per topic', () => {
     const trueQuestions = OX_QUESTIONS.filter(question => question.answer === 'O');
     const falseQuestions = OX_QUESTIONS.filter(question => question.answer === 'X');
     expect(
@@ -90,7 +90,7 @@ describe('O/X questions', () => {
     ).toEqual([]);
   });
 
-  it('contain no negation', () => {
+  test('contain no negation', () => {
     expect(findInvalidIds(OX_QUESTIONS, ({ prompt }) => !NEGATION_PATTERN.test(prompt))).toEqual(
       [],
     );
@@ -98,25 +98,25 @@ describe('O/X questions', () => {
 });
 
 describe('word questions', () => {
-  it('number at least 10 per topic', () => {
+  test('number at least 10 per topic', () => {
     expect(findInvalidIds(TOPICS, topic => countQuestions(WORD_QUESTIONS, topic) >= 10)).toEqual(
       [],
     );
   });
 
-  it('include at least four per topic that are short enough for the quiz game', () => {
+  test('include at least four per topic that are short enough for the quiz game', () => {
     const shortQuestions = WORD_QUESTIONS.filter(
       ({ answer }) => getHangulSyllables(answer).length <= 4,
     );
     expect(findInvalidIds(TOPICS, topic => countQuestions(shortQuestions, topic) >= 4)).toEqual([]);
   });
 
-  it('have distinct answers within a topic', () => {
+  test('have distinct answers within a topic', () => {
     const keys = WORD_QUESTIONS.map(({ topicId, answer }) => `${topicId} ${answer}`);
     expect(findDuplicates(keys)).toEqual([]);
   });
 
-  it('do not contain the answer in the prompt', () => {
+  test('do not contain the answer in the prompt', () => {
     expect(
       findInvalidIds(
         WORD_QUESTIONS,
@@ -125,17 +125,17 @@ describe('word questions', () => {
     ).toEqual([]);
   });
 
-  it('have at most 10 tiles', () => {
+  test('have at most 10 tiles', () => {
     expect(findInvalidIds(WORD_QUESTIONS, question => getTiles(question).length <= 10)).toEqual([]);
   });
 
-  it('have tiles that spell the answer', () => {
+  test('have tiles that spell the answer', () => {
     expect(
       findInvalidIds(WORD_QUESTIONS, question => canSpellWord(getTiles(question), question.answer)),
     ).toEqual([]);
   });
 
-  it('have no distractor that repeats another tile', () => {
+  test('have no distractor that repeats another tile', () => {
     expect(
       findInvalidIds(WORD_QUESTIONS, question =>
         findDuplicates(getTiles(question)).every(tile => !question.distractors?.includes(tile)),
@@ -143,7 +143,7 @@ describe('word questions', () => {
     ).toEqual([]);
   });
 
-  it('have tiles that spell no synonym of the answer', () => {
+  test('have tiles that spell no synonym of the answer', () => {
     expect(
       findInvalidIds(WORD_QUESTIONS, question => {
         const synonyms = SYNONYMS_BY_ANSWER[question.answer] ?? [];
@@ -154,11 +154,11 @@ describe('word questions', () => {
 });
 
 describe('getQuizQuestion', () => {
-  it('returns the question with the given id', () => {
+  test('returns the question with the given id', () => {
     expect(getQuizQuestion('t3-word-1').answer).toBe('지레');
   });
 
-  it('throws on an unknown id', () => {
+  test('throws on an unknown id', () => {
     expect(() => getQuizQuestion('t99-ox-1')).toThrow('Unknown question id: t99-ox-1');
   });
 });

@@ -8,39 +8,39 @@ import {
 } from '../../test/content/contentRules';
 
 describe('TOPICS', () => {
-  it('matches the schema', () => {
+  test('matches the schema', () => {
     expect(findSchemaErrors(TOPICS, topicSchema)).toEqual([]);
   });
 
-  it('lists eight topics in order', () => {
+  test('lists eight topics in order', () => {
     expect(TOPICS.map(topic => topic.order)).toEqual([1, 2, 3, 4, 5, 6, 7, 8]);
   });
 
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(findDuplicates(TOPICS.map(topic => topic.id))).toEqual([]);
   });
 
-  it('puts two consecutive topics in each pack', () => {
+  test('puts two consecutive topics in each pack', () => {
     expect(
       findInvalidIds(TOPICS, topic => topic.packId === `pack-${Math.ceil(topic.order / 2)}`),
     ).toEqual([]);
   });
 
-  it('names each animation after its topic', () => {
+  test('names each animation after its topic', () => {
     expect(findInvalidIds(TOPICS, topic => topic.animationAsset === `${topic.id}.mp4`)).toEqual([]);
   });
 
-  it('references bundled images', () => {
+  test('references bundled images', () => {
     expect(findInvalidIds(TOPICS, hasBundledImage)).toEqual([]);
   });
 });
 
 describe('getTopic', () => {
-  it('returns the topic with the given id', () => {
+  test('returns the topic with the given id', () => {
     expect(getTopic('t3').title).toBe('지레의 비밀');
   });
 
-  it('throws on an unknown id', () => {
+  test('throws on an unknown id', () => {
     expect(() => getTopic('t99')).toThrow('Unknown topic id: t99');
   });
 });

@@ -32,28 +32,28 @@ const CUES = VIDEO_TIMELINES.flatMap(timeline =>
 );
 
 describe('VIDEO_TIMELINES', () => {
-  it('matches the schema', () => {
+  test('matches the schema', () => {
     expect(findSchemaErrors(VIDEO_TIMELINES, videoTimelineSchema)).toEqual([]);
   });
 
-  it('has one timeline per topic and experiment', () => {
+  test('has one timeline per topic and experiment', () => {
     const timelineIds = VIDEO_TIMELINES.map(timeline => timeline.id);
     expect(timelineIds.sort()).toEqual([...TOPIC_IDS, ...EXPERIMENT_IDS].sort());
   });
 
-  it('has lessons of 60 to 90 seconds', () => {
+  test('has lessons of 60 to 90 seconds', () => {
     expect(
       findInvalidIds(LESSON_TIMELINES, ({ durationSec }) => durationSec >= 60 && durationSec <= 90),
     ).toEqual([]);
   });
 
-  it('has six chapters per lesson', () => {
+  test('has six chapters per lesson', () => {
     expect(
       findInvalidIds(LESSON_TIMELINES, ({ chapters }) => chapters.length === LESSON_CHAPTER_COUNT),
     ).toEqual([]);
   });
 
-  it('has experiments of 45 to 75 seconds', () => {
+  test('has experiments of 45 to 75 seconds', () => {
     expect(
       findInvalidIds(
         EXPERIMENT_TIMELINES,
@@ -62,7 +62,7 @@ describe('VIDEO_TIMELINES', () => {
     ).toEqual([]);
   });
 
-  it('starts each chapter before the next chapter or the end of the video', () => {
+  test('starts each chapter before the next chapter or the end of the video', () => {
     expect(
       findInvalidIds(VIDEO_TIMELINES, ({ chapters, durationSec }) =>
         chapters.every(
@@ -72,7 +72,7 @@ describe('VIDEO_TIMELINES', () => {
     ).toEqual([]);
   });
 
-  it('has the prediction pause inside the video', () => {
+  test('has the prediction pause inside the video', () => {
     expect(
       findInvalidIds(
         VIDEO_TIMELINES,
@@ -81,7 +81,7 @@ describe('VIDEO_TIMELINES', () => {
     ).toEqual([]);
   });
 
-  it('has the same durations as the MP4 files', () => {
+  test('has the same durations as the MP4 files', () => {
     expect(
       findInvalidIds(VIDEO_TIMELINES, ({ id, durationSec }) => {
         const mp4DurationSec = readMp4DurationSec(path.join(VIDEO_DIRECTORY, `${id}.mp4`));
@@ -92,15 +92,15 @@ describe('VIDEO_TIMELINES', () => {
 });
 
 describe('cues', () => {
-  it('are in order and do not overlap', () => {
+  test('are in order and do not overlap', () => {
     expect(findInvalidIds(CUES, cue => cue.startSec >= cue.previousEndSec)).toEqual([]);
   });
 
-  it('end inside the video', () => {
+  test('end inside the video', () => {
     expect(findInvalidIds(CUES, cue => cue.endSec <= cue.videoDurationSec)).toEqual([]);
   });
 
-  it('last at least one second per four syllables', () => {
+  test('last at least one second per four syllables', () => {
     expect(
       findInvalidIds(CUES, cue => {
         const speechSec = getHangulSyllables(cue.text).length / SYLLABLES_PER_SEC;

@@ -1,5 +1,5 @@
 import { addFavourite, getFavouriteRecords, removeFavourite } from '../../src/domain/favourites';
-import { createFavourite } from '../../test/createFavourite';
+import { createFavourite } from '../../test/createRecords';
 
 const lever = createFavourite('glossary', 'lever');
 const ramp = createFavourite('glossary', 'ramp');

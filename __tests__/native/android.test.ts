@@ -1,10 +1,12 @@
 import path from 'node:path';
 import sharp from 'sharp';
 import { listLinkedPackageDirectories } from '../../scripts/native/autolinking';
+import { readProjectFile } from '../../scripts/readProjectFile';
 import { COLORS } from '../../src/config/theme';
 import {
   findFiles,
-  readProjectFile,
+  getFirstXmlChild,
+  listXmlChildren,
   readXmlRoot,
   resolveProjectPath,
   type XmlElement,
@@ -19,15 +21,17 @@ const mainActivity = readProjectFile(`${MAIN_DIRECTORY}/java/app/yeongcha/physic
 
 let manifest: XmlElement;
 let application: XmlElement;
+let activity: XmlElement;
 
 beforeAll(async () => {
   manifest = await readXmlRoot(`${MAIN_DIRECTORY}/AndroidManifest.xml`);
-  application = manifest.application[0];
+  application = getFirstXmlChild(manifest, 'application');
+  activity = getFirstXmlChild(application, 'activity');
 });
 
 async function readValueResource(type: 'string' | 'color', name: string) {
   const resources = await readXmlRoot(`${RESOURCE_DIRECTORY}/values/${type}s.xml`);
-  return resources[type].find(resource => resource.$.name === name)?._;
+  return listXmlChildren(resources, type).find(resource => resource.$.name === name)?._;
 }
 
 async function readLibraryPermissions(): Promise<XmlElement[]> {
@@ -35,34 +39,39 @@ async function readLibraryPermissions(): Promise<XmlElement[]> {
     findFiles(path.join(directory, 'android'), /^src\/main\/AndroidManifest\w*\.xml$/),
   );
   const manifests = await Promise.all(manifestPaths.map(readXmlRoot));
-  return manifests.flatMap(libraryManifest => libraryManifest['uses-permission'] ?? []);
+  return manifests.flatMap(libraryManifest => listXmlChildren(libraryManifest, 'uses-permission'));
 }
 
 describe('identity', () => {
-  it('has the application id', () => {
+  test('has the application id', () => {
     expect(appGradle).toContain("applicationId 'app.yeongcha.physics'");
   });
 
-  it('has the Korean name', async () => {
+  test('has the Korean name', async () => {
     expect(await readValueResource('string', 'app_name')).toBe('영차! 물리백과');
   });
 
-  it('has the version of package.json', () => {
+  test('has the version of package.json', () => {
     const { version } = JSON.parse(readProjectFile('package.json'));
 
     expect(appGradle).toContain(`versionName '${version}'`);
   });
 
-  it('declares Korean and English', async () => {
-    const { locale } = await readXmlRoot(`${RESOURCE_DIRECTORY}/xml/locales_config.xml`);
+  test('declares Korean and English', async () => {
+    const config = await readXmlRoot(`${RESOURCE_DIRECTORY}/xml/locales_config.xml`);
 
-    expect(locale.map(({ $ }) => $['android:name'])).toEqual(['en', 'ko']);
+    const languages = listXmlChildren(config, 'locale').map(({ $ }) => $['android:name']);
+
+    expect(languages).toEqual(['en', 'ko']);
   });
 });
 
 describe('privacy', () => {
-  it('requests three permissions after merging every linked library', async () => {
-    const permissions = [...manifest['uses-permission'], ...(await readLibraryPermissions())];
+  test('requests three permissions after merging every linked library', async () => {
+    const permissions = [
+      ...listXmlChildren(manifest, 'uses-permission'),
+      ...(await readLibraryPermissions()),
+    ];
     const removedNames = permissions
       .filter(({ $ }) => $['tools:node'] === 'remove')
       .map(({ $ }) => $['android:name']);
@@ -80,50 +89,51 @@ describe('privacy', () => {
     );
   });
 
-  it('disables backup', () => {
+  test('disables backup', () => {
     expect(application.$).toMatchObject({
       'android:allowBackup': 'false',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
     });
   });
 
-  it.each(['cloud-backup', 'device-transfer'])('excludes all app data from %s', async section => {
+  test.each(['cloud-backup', 'device-transfer'])('excludes all app data from %s', async section => {
     const rules = await readXmlRoot(`${RESOURCE_DIRECTORY}/xml/data_extraction_rules.xml`);
 
-    const domains = rules[section][0].exclude.map(({ $ }) => $.domain);
+    const exclusions = listXmlChildren(getFirstXmlChild(rules, section), 'exclude');
+    const domains = exclusions.map(({ $ }) => $.domain);
 
     expect(domains).toEqual(['root', 'file', 'database', 'sharedpref', 'external']);
   });
 
-  it('takes the cleartext policy from the build type', () => {
+  test('takes the cleartext policy from the build type', () => {
     expect(application.$['android:usesCleartextTraffic']).toBe('${usesCleartextTraffic}');
   });
 });
 
 describe('activity', () => {
-  it('installs the screen fragment factory before restoring state', () => {
+  test('installs the screen fragment factory before restoring state', () => {
     expect(mainActivity).toMatch(
       /fragmentFactory = RNScreensFragmentFactory\(\)\s+super\.onCreate\(/,
     );
   });
 
-  it('survives the rotation to full-screen video', () => {
-    const configChanges = application.activity[0].$['android:configChanges'].split('|');
+  test('survives the rotation to full-screen video', () => {
+    const configChanges = activity.$['android:configChanges']?.split('|');
 
     expect(configChanges).toEqual(expect.arrayContaining(['orientation', 'screenSize']));
   });
 
-  it('leaves tablets free to rotate', () => {
-    expect(application.activity[0].$).not.toHaveProperty(['android:screenOrientation']);
+  test('leaves tablets free to rotate', () => {
+    expect(activity.$).not.toHaveProperty(['android:screenOrientation']);
   });
 
-  it('never mirrors the layout', () => {
+  test('never mirrors the layout', () => {
     expect(application.$['android:supportsRtl']).toBe('false');
   });
 });
 
 describe('resources', () => {
-  it('resolves every drawable, mipmap and xml reference', () => {
+  test('resolves every drawable, mipmap and xml reference', () => {
     const definedReferences = findFiles(RESOURCE_DIRECTORY, /\.\w+$/).map(filePath => {
       const { dir, name } = path.parse(filePath);
       return `@${path.basename(dir).split('-')[0]}/${name}`;
@@ -137,13 +147,13 @@ describe('resources', () => {
     expect(definedReferences).toEqual(expect.arrayContaining(references));
   });
 
-  it('has an adaptive icon with a monochrome layer', async () => {
+  test('has an adaptive icon with a monochrome layer', async () => {
     const icon = await readXmlRoot(`${RESOURCE_DIRECTORY}/mipmap-anydpi-v26/ic_launcher.xml`);
 
     expect(Object.keys(icon)).toEqual(['$', 'background', 'foreground', 'monochrome']);
   });
 
-  it.each(Object.entries(DENSITY_SCALES))(
+  test.each(Object.entries(DENSITY_SCALES))(
     'has a 108 dp icon layer at %s',
     async (density, scale) => {
       const filePath = `${RESOURCE_DIRECTORY}/mipmap-${density}/ic_launcher_foreground.webp`;
@@ -154,33 +164,33 @@ describe('resources', () => {
     },
   );
 
-  it('launches on the colour of LaunchView', async () => {
+  test('launches on the colour of LaunchView', async () => {
     expect(await readValueResource('color', 'launch_background')).toBe(COLORS.launch);
   });
 
-  it('packages the fonts from assets/fonts', () => {
+  test('packages the fonts from assets/fonts', () => {
     expect(appGradle).toContain("from new File(projectRoot, 'assets/fonts')");
   });
 });
 
 describe('release build', () => {
-  it('runs R8', () => {
+  test('runs R8', () => {
     expect(appGradle).toContain('minifyEnabled true');
   });
 
-  it('keeps the fragment names that the fragment factory matches', () => {
+  test('keeps the fragment names that the fragment factory matches', () => {
     expect(readProjectFile('android/app/proguard-rules.pro')).toContain(
       '-keepnames class com.swmansion.rnscreens.** extends androidx.fragment.app.Fragment',
     );
   });
 
-  it('reads every signing value from the environment', () => {
+  test('reads every signing value from the environment', () => {
     const signingLines = appGradle.match(/^\s*(storeFile|storePassword|keyAlias|keyPassword) .*/gm);
 
     expect(signingLines).toEqual(Array(4).fill(expect.stringContaining('System.getenv(')));
   });
 
-  it('compiles react-native-video against the Media3 version of expo-audio', () => {
+  test('compiles react-native-video against the Media3 version of expo-audio', () => {
     const audioGradle = readProjectFile('node_modules/expo-audio/android/build.gradle');
     const version = audioGradle.match(/androidxMedia3Version = "(.+)"/)?.[1];
 

@@ -2,16 +2,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { IOSConfig } from 'expo/config-plugins';
 import { openSync as openFont, type Font } from 'fontkit';
+import get from 'lodash-es/get';
 import sharp from 'sharp';
 import { FONT_DIRECTORY, ICON_FONT_DIRECTORY, PROJECT_DIRECTORY } from '../../scripts/paths';
+import { readProjectFile } from '../../scripts/readProjectFile';
 import { COLORS } from '../../src/config/theme';
 import { FONT_FAMILIES } from '../../src/config/typography';
-import {
-  findFiles,
-  readPlist,
-  readProjectFile,
-  resolveProjectPath,
-} from '../../test/native/projectFiles';
+import { findFiles, readPlist, resolveProjectPath } from '../../test/native/projectFiles';
 
 const APP_DIRECTORY = 'ios/Yeongcha';
 const CATALOG_DIRECTORY = `${APP_DIRECTORY}/Images.xcassets`;
@@ -26,38 +23,43 @@ function getBuildSetting(name: string, configuration: string): string {
 }
 
 describe('identity', () => {
-  it.each(['Debug', 'Release'])('has the bundle id in %s', configuration => {
+  test.each(['Debug', 'Release'])('has the bundle id in %s', configuration => {
     expect(getBuildSetting('PRODUCT_BUNDLE_IDENTIFIER', configuration)).toBe(
       'app.yeongcha.physics',
     );
   });
 
-  it('has the Korean name', () => {
+  test('has the Korean name', () => {
     expect(info.CFBundleDisplayName).toBe('영차! 물리백과');
   });
 
-  it('has the version of package.json', () => {
+  test('has the version of package.json', () => {
     const { version } = JSON.parse(readProjectFile('package.json'));
 
     expect(getBuildSetting('MARKETING_VERSION', 'Release')).toBe(version);
   });
 
-  it('declares Korean and English', () => {
+  test('declares Korean and English', () => {
     expect(info.CFBundleLocalizations).toEqual(['en', 'ko']);
   });
 });
 
 describe('lifecycle', () => {
-  it('names the scene delegate class that Expo exports', () => {
-    const { UISceneConfigurations } = info.UIApplicationSceneManifest;
-    const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  test('names the scene delegate class that Expo exports', () => {
+    const className = get(info, [
+      'UIApplicationSceneManifest',
+      'UISceneConfigurations',
+      'UIWindowSceneSessionRoleApplication',
+      0,
+      'UISceneDelegateClassName',
+    ]);
 
     expect(
       readProjectFile('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift'),
-    ).toContain(`@objc(${scene.UISceneDelegateClassName})`);
+    ).toContain(`@objc(${className})`);
   });
 
-  it('starts phones in portrait and permits landscape for the video', () => {
+  test('starts phones in portrait and permits landscape for the video', () => {
     expect(info.UISupportedInterfaceOrientations).toEqual([
       'UIInterfaceOrientationPortrait',
       'UIInterfaceOrientationLandscapeLeft',
@@ -65,37 +67,37 @@ describe('lifecycle', () => {
     ]);
   });
 
-  it('lets tablets use all four orientations', () => {
+  test('lets tablets use all four orientations', () => {
     expect(info['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
   });
 });
 
 describe('privacy', () => {
-  it('asks for no permission and no background mode', () => {
+  test('asks for no permission and no background mode', () => {
     const keys = Object.keys(info).filter(key => /UsageDescription|UIBackgroundModes/.test(key));
 
     expect(keys).toEqual([]);
   });
 
-  it('allows no cleartext', () => {
+  test('allows no cleartext', () => {
     expect(info.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: false,
     });
   });
 
-  it('excludes the stored progress from backup', () => {
+  test('excludes the stored progress from backup', () => {
     expect(info.RCTAsyncStorageExcludeFromBackup).toBe(true);
   });
 
-  it('declares no tracking and no collected data', () => {
+  test('declares no tracking and no collected data', () => {
     expect(privacyManifest).toMatchObject({
       NSPrivacyTracking: false,
       NSPrivacyCollectedDataTypes: [],
     });
   });
 
-  it('gives a reason for reading the free disk space', () => {
+  test('gives a reason for reading the free disk space', () => {
     expect(privacyManifest.NSPrivacyAccessedAPITypes).toContainEqual({
       NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
       NSPrivacyAccessedAPITypeReasons: expect.arrayContaining(['E174.1']),
@@ -104,7 +106,7 @@ describe('privacy', () => {
 });
 
 describe('resources', () => {
-  it('copies the fonts, launch screen and privacy manifest into the app', () => {
+  test('copies the fonts, launch screen and privacy manifest into the app', () => {
     const { files } = project.pbxResourcesBuildPhaseObj(project.getFirstTarget().uuid);
     const expectedNames = [...fontFileNames, 'LaunchScreen.storyboard', 'PrivacyInfo.xcprivacy'];
 
@@ -113,11 +115,11 @@ describe('resources', () => {
     );
   });
 
-  it('registers every font', () => {
+  test('registers every font', () => {
     expect(info.UIAppFonts).toEqual([...fs.readdirSync(ICON_FONT_DIRECTORY), ...fontFileNames]);
   });
 
-  it('has a font whose file name and PostScript name equal each font family', () => {
+  test('has a font whose file name and PostScript name equal each font family', () => {
     const names = fontFileNames.map(fileName => [
       path.parse(fileName).name,
       (openFont(path.join(FONT_DIRECTORY, fileName)) as Font).postscriptName,
@@ -130,7 +132,7 @@ describe('resources', () => {
     );
   });
 
-  it('has every image that the asset catalogue names', () => {
+  test('has every image that the asset catalogue names', () => {
     const imagePaths = findFiles(CATALOG_DIRECTORY, /Contents\.json$/).flatMap(filePath => {
       const { images = [] } = JSON.parse(readProjectFile(filePath));
       return images.map(({ filename }: { filename: string }) =>
@@ -141,13 +143,13 @@ describe('resources', () => {
     expect(imagePaths.sort()).toEqual(findFiles(CATALOG_DIRECTORY, /\.png$/).sort());
   });
 
-  it('has an opaque 1024 px store icon', async () => {
+  test('has an opaque 1024 px store icon', async () => {
     const icon = sharp(resolveProjectPath(`${CATALOG_DIRECTORY}/AppIcon.appiconset/icon.png`));
 
     expect(await icon.metadata()).toMatchObject({ width: 1024, height: 1024, hasAlpha: false });
   });
 
-  it('launches on the colour of LaunchView', () => {
+  test('launches on the colour of LaunchView', () => {
     const colorSet = readProjectFile(
       `${CATALOG_DIRECTORY}/LaunchBackground.colorset/Contents.json`,
     );

@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { HERMES_FLAGS } from '../../scripts/bundle/releaseBundle';
 import { PROJECT_DIRECTORY } from '../../scripts/paths';
-import { readProjectFile } from '../../test/native/projectFiles';
+import { readProjectFile } from '../../scripts/readProjectFile';
 
 /** Asks metro.config.js for its transform options in a new process, as the bundler does. */
 function loadTransformOptions(packHostUrl: string, options: { dev: boolean; platform: string }) {
@@ -13,7 +13,7 @@ function loadTransformOptions(packHostUrl: string, options: { dev: boolean; plat
   });
 }
 
-it.each([
+test.each([
   ['android', ''],
   ['android', 'https://'],
   ['ios', 'http://packs.example.com'],
@@ -23,22 +23,22 @@ it.each([
   expect(stderr).toContain(`needs an HTTPS URL: EXPO_PUBLIC_PACK_HOST_URL=${packHostUrl}.`);
 });
 
-it('accepts a release with an HTTPS pack host URL', () => {
+test('accepts a release with an HTTPS pack host URL', () => {
   const options = { dev: false, platform: 'android' };
 
   expect(loadTransformOptions('https://packs.example.com', options).status).toBe(0);
 });
 
-it('needs no pack host URL for a debug build', () => {
+test('needs no pack host URL for a debug build', () => {
   expect(loadTransformOptions('', { dev: true, platform: 'ios' }).status).toBe(0);
 });
 
-it('gives Gradle the Hermes flags of `npm run bundle`', () => {
+test('gives Gradle the Hermes flags of `npm run bundle`', () => {
   const flags = HERMES_FLAGS.map(flag => `'${flag}'`).join(', ');
 
   expect(readProjectFile('android/app/build.gradle')).toContain(`hermesFlags = [${flags}]`);
 });
 
-it('pins no registry host in the lockfile', () => {
+test('pins no registry host in the lockfile', () => {
   expect(readProjectFile('package-lock.json')).not.toMatch(/"resolved": "https?:/);
 });

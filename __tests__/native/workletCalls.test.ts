@@ -1,11 +1,12 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseSync, transformSync, traverse } from '@babel/core';
+import { PROJECT_DIRECTORY } from '../../scripts/paths';
+import { readProjectFile } from '../../scripts/readProjectFile';
+import { findFiles, resolveProjectPath } from '../../test/native/projectFiles';
 
 // The preview runs worklets on the JavaScript thread, where any call works. On a phone a worklet
 // that calls an ordinary function throws, so this suite reads the code that Babel emits for it.
 
-const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const WORKLET_SOURCE_PATTERN = /'worklet'|react-native-reanimated|react-native-gesture-handler/;
 const LIBRARY_WORKLETS = [
   ...['cancelAnimation', 'clamp', 'interpolate', 'interpolateColor', 'scheduleOnRN'],
@@ -21,7 +22,7 @@ interface SourceFile {
 function compileWorklets({ source, filename }: SourceFile): string[] {
   const { ast } = transformSync(source, {
     filename,
-    cwd: ROOT_DIRECTORY,
+    cwd: PROJECT_DIRECTORY,
     ast: true,
     code: false,
     caller: { name: 'metro', platform: 'ios', isDev: true } as { name: string },
@@ -82,11 +83,8 @@ test('the check reports a worklet that calls an ordinary function', () => {
 });
 
 test('every worklet in the app calls only worklets', () => {
-  const sourceDirectory = path.join(ROOT_DIRECTORY, 'src');
-  const files = readdirSync(sourceDirectory, { recursive: true, encoding: 'utf8' })
-    .filter(file => /\.tsx?$/.test(file))
-    .map(file => path.join(sourceDirectory, file))
-    .map(filename => ({ filename, source: readFileSync(filename, 'utf8') }))
+  const files = findFiles(resolveProjectPath('src'), /\.tsx?$/)
+    .map(filename => ({ filename, source: readProjectFile(filename) }))
     .filter(({ source }) => WORKLET_SOURCE_PATTERN.test(source));
 
   expect(findInvalidCalls(files)).toEqual([]);

@@ -21,17 +21,17 @@ function runScript(name: string, environment: Record<string, string>, args: stri
   });
 }
 
-it('allows the local network in a debug build', () => {
+test('allows the local network in a debug build', () => {
   const output = runScript('allow-local-network.sh', { CONFIGURATION: 'Debug' });
 
   expect(output).toContain('NSAppTransportSecurity.NSAllowsLocalNetworking -bool YES');
 });
 
-it('leaves the Info.plist of a release unchanged', () => {
+test('leaves the Info.plist of a release unchanged', () => {
   expect(runScript('allow-local-network.sh', { CONFIGURATION: 'Release' })).toBe('');
 });
 
-it('adds -fstrip-function-names to the arguments of hermesc', () => {
+test('adds -fstrip-function-names to the arguments of hermesc', () => {
   const output = runScript('compile-bytecode.sh', { DEFAULT_HERMES_CLI_PATH: 'echo' }, ['main.js']);
 
   expect(output).toBe('-w -fstrip-function-names main.js\n');

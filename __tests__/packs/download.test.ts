@@ -9,6 +9,7 @@ import {
   PACK_V1,
   PACK_V2,
   startPackManager,
+  type PackHarness,
 } from '../../test/startPackManager';
 
 const ALL_OFFSETS = [0, 1, 2, 3].map(index => index * CHUNK_BYTES);
@@ -100,11 +101,10 @@ describe('a refused download', () => {
 });
 
 describe('a failed download', () => {
-  type App = Awaited<ReturnType<typeof startPackManager>>;
-  const publishArchive = ({ packSource }: App, archive: Uint8Array) =>
+  const publishArchive = ({ packSource }: PackHarness, archive: Uint8Array) =>
     packSource.publishPack(createPack(PACK_V1.entry, archive));
 
-  test.each<[string, string, (app: App) => unknown]>([
+  test.each<[string, string, (app: PackHarness) => unknown]>([
     ['a corrupted file', 'checksumMismatch', app => (app.packSource.isCorrupt = true)],
     ['a malformed catalogue', 'invalidCatalog', app => (app.packSource.catalogOverride = {})],
     ['an unlisted pack', 'refused', app => (app.packSource.catalogOverride = [])],

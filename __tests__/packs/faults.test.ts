@@ -10,13 +10,12 @@ import {
   PACK_ID,
   startPackManager,
   type PackEnvironment,
+  type PackHarness,
 } from '../../test/startPackManager';
 
 // Two chunks each.
 const OLD_PACK = createTestPack(PACK_ID, { fileBytes: 90_000 });
 const NEW_PACK = createTestPack(PACK_ID, { fileBytes: 90_000, version: 2 });
-
-type App = Awaited<ReturnType<typeof startPackManager>>;
 
 interface Scenario {
   name: string;
@@ -33,7 +32,9 @@ const SCENARIOS: Scenario[] = [
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function startScenario({ hasOldVersion }: Pick<Scenario, 'hasOldVersion'>): Promise<App> {
+async function startScenario({
+  hasOldVersion,
+}: Pick<Scenario, 'hasOldVersion'>): Promise<PackHarness> {
   const app = await startPackManager(createPackEnvironment());
   if (hasOldVersion) {
     app.packSource.publishPack(OLD_PACK);
@@ -71,7 +72,7 @@ async function listStepNumbers(scenario: Scenario): Promise<number[]> {
   return stepNumbers;
 }
 
-function getReadyPack({ getRecord }: App): TestPack | undefined {
+function getReadyPack({ getRecord }: PackHarness): TestPack | undefined {
   const record = getRecord();
   const isReady = record?.status === 'ready';
   return [OLD_PACK, NEW_PACK].find(({ entry }) => isReady && entry.checksum === record.checksum);

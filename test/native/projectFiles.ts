@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { XML } from 'expo/config-plugins';
-import { parse as parsePlist } from 'plist';
+import { parse as parsePlist, type PlistObject } from 'plist';
 import { PROJECT_DIRECTORY } from '../../scripts/paths';
+import { readProjectFile } from '../../scripts/readProjectFile';
 
 /** An element as xml2js parses it: attributes under `$`, text under `_`, children by tag name. */
 export type XmlElement = { $: Record<string, string>; _?: string } & Record<string, XmlElement[]>;
@@ -11,17 +12,25 @@ export function resolveProjectPath(filePath: string): string {
   return path.resolve(PROJECT_DIRECTORY, filePath);
 }
 
-export function readProjectFile(filePath: string): string {
-  return fs.readFileSync(resolveProjectPath(filePath), 'utf8');
-}
-
-export function readPlist(filePath: string) {
-  return parsePlist(readProjectFile(filePath));
+export function readPlist(filePath: string): PlistObject {
+  return parsePlist(readProjectFile(filePath)) as PlistObject;
 }
 
 export async function readXmlRoot(filePath: string): Promise<XmlElement> {
   const [root] = Object.values(await XML.parseXMLAsync(readProjectFile(filePath)));
   return root as XmlElement;
+}
+
+export function listXmlChildren(element: XmlElement, tagName: string): XmlElement[] {
+  return element[tagName] ?? [];
+}
+
+export function getFirstXmlChild(element: XmlElement, tagName: string): XmlElement {
+  const [child] = listXmlChildren(element, tagName);
+  if (!child) {
+    throw new Error(`No such child element: tagName=${tagName}`);
+  }
+  return child;
 }
 
 /** Returns the paths, resolved against `directory`, of the files under it that match `pattern`. */

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getExperiment } from '../../../src/content/experiments';
 import type { Favourite } from '../../../src/types/records';
-import { createFavourite } from '../../../test/createFavourite';
+import { createFavourite } from '../../../test/createRecords';
 import { pressButton, readStoredDocuments, renderApp } from '../../../test/renderApp';
 
 jest.useFakeTimers();

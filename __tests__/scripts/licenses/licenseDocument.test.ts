@@ -1,14 +1,14 @@
 import { createLicenseDocument, splitParagraphs } from '../../../scripts/licenses/licenseDocument';
 
-it('joins the hard-wrapped lines of a paragraph', () => {
+test('joins the hard-wrapped lines of a paragraph', () => {
   expect(splitParagraphs('One\r\n  two\r\n\r\nThree\r\n')).toEqual(['One two', 'Three']);
 });
 
-it('keeps each copyright line separate', () => {
+test('keeps each copyright line separate', () => {
   expect(splitParagraphs('Copyright (c) A\nCopyright 2020 B')).toHaveLength(2);
 });
 
-it('stores a shared paragraph once', () => {
+test('stores a shared paragraph once', () => {
   const sources = ['A', 'B'].map(name => ({ name, license: 'MIT', text: `${name}\n\nTerms` }));
 
   expect(createLicenseDocument(sources)).toEqual({

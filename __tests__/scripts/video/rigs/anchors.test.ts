@@ -10,7 +10,7 @@ import { getDistance } from '../../../../scripts/video/rigs/geometry';
 const POSE = { x: 600, y: 560, time: 0.4 };
 
 describe('hand targets', () => {
-  it.each([
+  test.each([
     ['Degul', getDegulAnchors, { x: 780, y: 380 }],
     ['Jjirit', getJjiritAnchors, { x: 730, y: 420 }],
     ['the owl', getOwlAnchors, { x: 780, y: 420 }],
@@ -21,7 +21,7 @@ describe('hand targets', () => {
     expect(getDistance(anchors.rightHand, target)).toBeLessThan(0.01);
   });
 
-  it('puts both palms on the pushed surface', () => {
+  test('puts both palms on the pushed surface', () => {
     const target = { x: 780, y: 430 };
     const { leftHand, rightHand } = getDegulAnchors({
       ...POSE,
@@ -36,7 +36,7 @@ describe('hand targets', () => {
 });
 
 describe('curled Degul', () => {
-  it('has its centre one radius above the ground', () => {
+  test('has its centre one radius above the ground', () => {
     const { center } = getDegulAnchors({ ...POSE, curl: 1, rollDistance: 123 });
 
     expect(getDistance(center, { x: POSE.x, y: POSE.y - getDegulRadius() })).toBeLessThan(0.01);

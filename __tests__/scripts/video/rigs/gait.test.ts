@@ -18,7 +18,7 @@ describe.each([
   ['Degul', solveDegul],
   ['the adult', solveAdult],
 ])('the gait of %s', (_name, solveRig) => {
-  it.each(WALKS)('does not slide a planted foot: %j', walk => {
+  test.each(WALKS)('does not slide a planted foot: %j', walk => {
     const facing = Math.sign(walk.toX - walk.fromX);
     const slideDistances = SIDES.flatMap(side => {
       const samples = Array.from({ length: SAMPLE_COUNT }, (_value, index) => {
@@ -37,7 +37,7 @@ describe.each([
     expect(Math.max(...slideDistances)).toBeLessThan(0.01);
   });
 
-  it.each(WALKS)('ends in the standing pose: %j', walk => {
+  test.each(WALKS)('ends in the standing pose: %j', walk => {
     const pose = { x: walk.toX, y: 560, time: 0 };
     const standingLegs = solveRig(pose).legs;
 

@@ -7,11 +7,11 @@ const TIMELINE = [
 ] as const;
 
 describe('blendGestures', () => {
-  it('gives a gesture its full weight after the transition', () => {
+  test('gives a gesture its full weight after the transition', () => {
     expect(blendGestures(2, TIMELINE)).toEqual({ wave: 1 });
   });
 
-  it('shares the weight between two gestures during a transition', () => {
+  test('shares the weight between two gestures during a transition', () => {
     const { wave = 0, point = 0 } = blendGestures(3.1, TIMELINE);
 
     expect(point).toBeGreaterThan(0);
@@ -19,7 +19,7 @@ describe('blendGestures', () => {
     expect(wave + point).toBeCloseTo(1);
   });
 
-  it.each([0, 6])('has no gesture at rest: time=%d', time => {
+  test.each([0, 6])('has no gesture at rest: time=%d', time => {
     expect(blendGestures(time, TIMELINE)).toEqual({});
   });
 });
