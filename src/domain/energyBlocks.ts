@@ -10,11 +10,8 @@ export function allocateBlocks(energies: readonly number[], blockCount: number):
   }
   const shares = energies.map(energy => (Math.max(0, energy) / totalEnergy) * blockCount);
   const counts = shares.map(share => Math.floor(share));
-  for (
-    let assigned = counts.reduce((sum, count) => sum + count, 0);
-    assigned < blockCount;
-    assigned++
-  ) {
+  const unassignedCount = blockCount - counts.reduce((sum, count) => sum + count, 0);
+  for (let step = 0; step < unassignedCount; step++) {
     const remainders = shares.map((share, index) => share - counts[index]!);
     counts[remainders.indexOf(Math.max(...remainders))]! += 1;
   }

@@ -42,7 +42,7 @@ export function findMostMissedIdea(
     ideas.set(key, { topicId, chapterIndex, missCount });
   }
   return [...ideas.values()].reduce<MissedIdea | null>(
-    (worst, idea) => (idea.missCount > (worst?.missCount ?? 0) ? idea : worst),
+    (mostMissed, idea) => (idea.missCount > (mostMissed?.missCount ?? 0) ? idea : mostMissed),
     null,
   );
 }

@@ -1,7 +1,7 @@
 import type { QuizAttempt } from '../types/records';
 
 /** Android can write, but not read back, a stored value of more than about 2 MB. */
-export const MAX_ATTEMPT_COUNT = 500;
+const MAX_ATTEMPT_COUNT = 500;
 
 export function appendAttempt(
   attempts: readonly QuizAttempt[],

@@ -49,7 +49,7 @@ export function isTopicComplete({ animationWatched, stars }: TopicProgress): boo
   return animationWatched && stars >= 1;
 }
 
-/** Returns the quiz whose lower score holds the topic's stars back, or null when both are level. */
+/** Returns the quiz whose lower score limits the topic's stars, or null when both earn as many. */
 export function getLimitingQuiz({ oxBest, wordBest }: TopicProgress): QuizType | null {
   if (getStarCount(oxBest) === getStarCount(wordBest)) {
     return null;

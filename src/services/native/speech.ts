@@ -19,6 +19,10 @@ function isUsableVoice({ language, identifier }: Voice): boolean {
   );
 }
 
+function stopSpeech(): void {
+  void stop();
+}
+
 export function createNativeSpeech(): SpeechService {
   let voiceId: string | undefined;
 
@@ -34,7 +38,7 @@ export function createNativeSpeech(): SpeechService {
       onEnd?.();
       return;
     }
-    void stop();
+    stopSpeech();
     // Android's locale parser rejects `ko-KR` and then speaks in the device language.
     speak(text, {
       language: 'ko',
@@ -46,5 +50,5 @@ export function createNativeSpeech(): SpeechService {
     });
   }
 
-  return { hasKoreanVoice, speakText, stopSpeech: () => void stop() };
+  return { hasKoreanVoice, speakText, stopSpeech };
 }
