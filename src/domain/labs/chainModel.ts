@@ -42,7 +42,6 @@ export function getBlockFate(
   { usefulBlockCount, electricalBlockCount }: ChainAccount,
   blockIndex: number,
 ): { destination: BlockDestination; pileIndex: number } {
-  'worklet';
   if (blockIndex < usefulBlockCount) {
     return { destination: 'useful', pileIndex: blockIndex };
   }

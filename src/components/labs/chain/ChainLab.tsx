@@ -1,4 +1,3 @@
-import range from 'lodash-es/range';
 import { useTranslation } from 'react-i18next';
 import { useDerivedValue } from 'react-native-reanimated';
 import { CHAIN_MODEL } from '../../../domain/labs/chainModel';
@@ -16,7 +15,7 @@ import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { Actor, Sprite } from '../stage/Sprite';
 import { StageLabel } from '../stage/StageLabel';
-import { ChainBlock } from './ChainBlock';
+import { ChainBlocks } from './ChainBlocks';
 import { getChainLayout, PART_IMAGES, PILE_BASES, SLOT_SIZE, summarizeChain } from './chainLayout';
 import { ChainPiles } from './ChainPiles';
 import { ChainSlots } from './ChainSlots';
@@ -89,10 +88,7 @@ export function ChainLab({ session }: LabProps) {
           )
         );
       })}
-      {sourceKind &&
-        range(CHAIN_BLOCK_COUNT).map(blockIndex => (
-          <ChainBlock key={blockIndex} blockIndex={blockIndex} state={state} />
-        ))}
+      {sourceKind && <ChainBlocks chain={chain} hiddenSites={summary.hiddenSites} state={state} />}
       {sourceKind && isBuilding && (
         <StageLabel
           at={{ x: PILE_BASES.store.x, y: 326 }}

@@ -1,4 +1,3 @@
-import type { EnergyKind } from '../../../config/theme';
 import {
   getBlockFate,
   getBlockProgress,
@@ -8,12 +7,13 @@ import {
 import {
   getChainAccount,
   SOURCES,
+  type Chain,
   type ChainPart,
   type ChainSlot,
 } from '../../../domain/labs/chainParts';
 import type { ImageName } from '../../../types/content';
-import { getBlockFrameIndex } from '../stage/Reel';
-import { interpolatePoint, type StagePoint } from '../stage/stageGeometry';
+import { BLANK_FRAME_INDEX, getBlockFrameIndex } from '../stage/Reel';
+import type { Segment, StagePoint } from '../stage/stageGeometry';
 
 export const SLOT_SIZE = 88;
 export const BLOCK_SIZE = 20;
@@ -50,41 +50,47 @@ export function getTrayPoint(index: number): StagePoint {
 }
 
 function getPilePoint(base: StagePoint, pileIndex: number): StagePoint {
-  'worklet';
   return {
     x: base.x + ((pileIndex % PILE_COLUMN_COUNT) - (PILE_COLUMN_COUNT - 1) / 2) * BLOCK_SIZE,
     y: base.y - Math.floor(pileIndex / PILE_COLUMN_COUNT) * BLOCK_SIZE,
   };
 }
 
-/** Returns where block `blockIndex` is on its route, and the kind that it has there. */
-export function getBlockLayout(state: ChainState, blockIndex: number) {
-  'worklet';
+export interface RouteLeg extends Segment {
+  index: number;
+  /** The block's picture on this leg. */
+  frameIndex: number;
+}
+
+/** Returns the legs of block `blockIndex`. In an incomplete chain it stays in the store. */
+export function getBlockRoute(
+  chain: Chain,
+  hiddenSites: readonly BlockDestination[],
+  blockIndex: number,
+): RouteLeg[] {
+  const route: RouteLeg[] = [];
   const start = getPilePoint(PILE_BASES.store, blockIndex);
-  const account = getChainAccount(state.chain);
+  function addLeg(to: StagePoint, frameIndex: number) {
+    route.push({ index: route.length, from: route.at(-1)?.to ?? start, to, frameIndex });
+  }
+
+  const sourceFrameIndex = getBlockFrameIndex(chain.source && SOURCES[chain.source].kind);
+  addLeg(SLOT_CENTERS.source, sourceFrameIndex);
+  const account = getChainAccount(chain);
   if (account === null) {
-    const { source } = state.chain;
-    return { block: start, frameIndex: getBlockFrameIndex(source && SOURCES[source].kind) };
+    return route;
   }
   const { destination, pileIndex } = getBlockFate(account, blockIndex);
-  const route = [start, SLOT_CENTERS.source, SLOT_CENTERS.converter];
-  const legKinds: EnergyKind[] = [account.sourceKind, account.sourceKind];
+  addLeg(SLOT_CENTERS.converter, sourceFrameIndex);
   if (destination !== 'converter') {
-    route.push(SLOT_CENTERS.device);
-    legKinds.push('electrical');
+    addLeg(SLOT_CENTERS.device, getBlockFrameIndex('electrical'));
   }
-  route.push(getPilePoint(PILE_BASES[destination], pileIndex));
-  legKinds.push(destination === 'useful' ? account.usefulKind : 'thermal');
-
-  const progress = Math.min(legKinds.length, getBlockProgress(state, blockIndex));
-  const legIndex = Math.min(legKinds.length - 1, Math.floor(progress));
-  const leg = { from: route[legIndex]!, to: route[legIndex + 1]! };
-  const kind = legKinds[legIndex]!;
-  const isHidden = kind === 'thermal' && state.hiddenSites.some(site => site === destination);
-  return {
-    block: { ...interpolatePoint(leg, progress - legIndex), isHidden },
-    frameIndex: getBlockFrameIndex(kind),
-  };
+  const finalKind = destination === 'useful' ? account.usefulKind : 'thermal';
+  addLeg(
+    getPilePoint(PILE_BASES[destination], pileIndex),
+    hiddenSites.includes(destination) ? BLANK_FRAME_INDEX : getBlockFrameIndex(finalKind),
+  );
+  return route;
 }
 
 /** The first block has reached the device after this many legs. */

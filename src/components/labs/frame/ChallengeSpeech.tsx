@@ -5,7 +5,7 @@ import { COLORS, RADII, SHADOWS, SPACING } from '../../../config/theme';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { LabSession } from '../../../hooks/useLabSession';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
-import { Character } from '../../common/Character';
+import { ClayImage } from '../../common/ClayImage';
 import { ReadAloudButton } from '../../common/ReadAloudButton';
 import { Typography } from '../../common/Typography';
 
@@ -26,8 +26,8 @@ export const ChallengeSpeech = memo(function ChallengeSpeechView({
 
   return (
     <View style={styles.row}>
-      <Character
-        image={isCelebrating ? 'characters/owl-cheer' : 'characters/jjirit-point'}
+      <ClayImage
+        name={isCelebrating ? 'characters/owl-cheer' : 'characters/jjirit-point'}
         size={isCompact ? 52 : 76}
       />
       <View

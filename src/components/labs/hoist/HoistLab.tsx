@@ -17,15 +17,14 @@ import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { formatQuantity } from '../frame/formatReadings';
 import { Anchor } from '../stage/Anchor';
-import { DragHandle } from '../stage/DragHandle';
 import { DottedDistance, ForceArrow, Rope } from '../stage/SegmentParts';
 import { Actor, Sprite, StageImage } from '../stage/Sprite';
 import { StageBox } from '../stage/StageBox';
-import { createSegment, GROUND_Y } from '../stage/stageGeometry';
+import { createSegment } from '../stage/stageGeometry';
 import { StageLabel } from '../stage/StageLabel';
 import { WorkArea } from '../stage/WorkArea';
+import { HoistHandles } from './HoistHandles';
 import {
-  BASKET_HALF_HEIGHT,
   BASKET_X,
   CELL_SIZE,
   getHoistLayout,
@@ -51,9 +50,10 @@ export function HoistLab({ session }: LabProps) {
   const { t } = useTranslation();
   const { state, summary, dispatch } = useLabSimulation(HOIST_MODEL, session, summarizeHoist);
   const layout = useDerivedValue(() => getHoistLayout(state.value));
-  const { appleCount, targetLevel, level, blockCount, firstSolutionAppleCount } = summary;
+  const { appleCount, level, blockCount, firstSolutionAppleCount } = summary;
   const hasFirstShape = session.challenge?.id === 'two-ways' && firstSolutionAppleCount !== null;
-  const isSeekingSecondShape = hasFirstShape && !session.isCelebrating;
+  const isSeekingSecondShape =
+    hasFirstShape && blockCount === TWO_WAYS_WORK_J && !session.isCelebrating;
   useFeedbackOnIncrease(appleCount, 'place');
 
   function getReadings() {
@@ -65,9 +65,8 @@ export function HoistLab({ session }: LabProps) {
     });
   }
 
-  function releaseBasket() {
-    'worklet';
-    dispatch({ type: 'release' });
+  function changeHeight(changeM: number) {
+    dispatch({ type: 'setHeight', heightM: Math.round(state.get().targetHeightM) + changeM });
   }
 
   return (
@@ -89,15 +88,15 @@ export function HoistLab({ session }: LabProps) {
           <LabButton
             icon="arrow-down"
             label={t('labs.lower')}
-            disabled={targetLevel === 0}
-            onPress={() => dispatch({ type: 'setHeight', heightM: targetLevel - 1 })}
+            disabled={level === 0}
+            onPress={() => changeHeight(-1)}
           />
           <LabButton
             icon="arrow-up"
             label={t('labs.raise')}
             isPrimary
-            disabled={targetLevel === MAX_HOIST_HEIGHT_M}
-            onPress={() => dispatch({ type: 'setHeight', heightM: targetLevel + 1 })}
+            disabled={level === MAX_HOIST_HEIGHT_M}
+            onPress={() => changeHeight(1)}
           />
           <LabButton
             icon="remove"
@@ -156,27 +155,7 @@ export function HoistLab({ session }: LabProps) {
       <ForceArrow layout={layout} part="forceSide" />
       <StageLabel at={DISTANCE_LABEL_CENTER} text={t('labs.distance')} color="distance" />
       <StageLabel at={FORCE_LABEL_CENTER} text={t('labs.force')} color="force" />
-      <DragHandle
-        layout={layout}
-        part="basket"
-        size={76}
-        onDrag={({ y }) => {
-          'worklet';
-          dispatch({ type: 'drag', heightM: (GROUND_Y - BASKET_HALF_HEIGHT - y) / CELL_SIZE });
-        }}
-        onRelease={releaseBasket}
-      />
-      <DragHandle
-        layout={layout}
-        part="corner"
-        knob="diagonal"
-        onDrag={({ x, y }) => {
-          'worklet';
-          const heightM = (GROUND_Y - y) / CELL_SIZE;
-          dispatch({ type: 'drag', heightM, appleCount: (x - GRID_ORIGIN.x) / CELL_SIZE });
-        }}
-        onRelease={releaseBasket}
-      />
+      <HoistHandles layout={layout} dispatch={dispatch} />
     </LabFrame>
   );
 }

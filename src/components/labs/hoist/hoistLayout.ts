@@ -1,5 +1,5 @@
-import { getHoistWorkJ, type HoistState } from '../../../domain/labs/hoistModel';
-import { createSegment, GROUND_Y, type Pose } from '../stage/stageGeometry';
+import { getHoistWorkJ, type HoistAction, type HoistState } from '../../../domain/labs/hoistModel';
+import { createSegment, GROUND_Y, type Pose, type StagePoint } from '../stage/stageGeometry';
 
 /** One cell is 1 N across and 1 m high. */
 export const CELL_SIZE = 44;
@@ -8,10 +8,21 @@ const SHEAVE_CENTER = { x: 102, y: 34 };
 export const SHEAVE_RADIUS = 16;
 export const BASKET_X = SHEAVE_CENTER.x + SHEAVE_RADIUS;
 /** The height of the basket's centre above its base. */
-export const BASKET_HALF_HEIGHT = 20;
+const BASKET_HALF_HEIGHT = 20;
 const UNITS_PER_N = 14;
 /** Keeps the corner knob on the stage at the full load. */
 const KNOB_INSET = 6;
+
+export function getBasketDragAction({ y }: StagePoint): HoistAction {
+  'worklet';
+  return { type: 'drag', heightM: (GROUND_Y - BASKET_HALF_HEIGHT - y) / CELL_SIZE };
+}
+
+export function getCornerDragAction({ x, y }: StagePoint): HoistAction {
+  'worklet';
+  const appleCount = (x - GRID_ORIGIN.x) / CELL_SIZE;
+  return { type: 'drag', heightM: (GROUND_Y - y) / CELL_SIZE, appleCount };
+}
 
 export function getHoistLayout(state: HoistState) {
   'worklet';
@@ -45,7 +56,6 @@ export function summarizeHoist(state: HoistState) {
   'worklet';
   return {
     appleCount: state.appleCount,
-    targetLevel: Math.round(state.targetHeightM),
     level: Math.round(state.heightM),
     blockCount: getHoistWorkJ({ ...state, heightM: Math.round(state.heightM) }),
     firstSolutionAppleCount: state.solutionAppleCounts[0] ?? null,

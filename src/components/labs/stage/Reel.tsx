@@ -18,6 +18,9 @@ const BLOCK_FRAMES: readonly (EnergyKind | null)[] = [
   null,
 ];
 
+/** Lies before the first frame, so the reel shows nothing. */
+export const BLANK_FRAME_INDEX = -1;
+
 export function getBlockFrameIndex(kind: EnergyKind | null): number {
   'worklet';
   return BLOCK_FRAMES.indexOf(kind);

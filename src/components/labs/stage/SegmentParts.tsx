@@ -1,8 +1,8 @@
-import range from 'lodash-es/range';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
-import { CLAY_COLORS, COLORS, RADII, SHADOWS } from '../../../config/theme';
+import Svg, { Path } from 'react-native-svg';
+import { CLAY_COLORS, COLORS, SHADOWS } from '../../../config/theme';
 import { Anchor } from './Anchor';
 import { Sprite } from './Sprite';
 import { StageBox } from './StageBox';
@@ -101,11 +101,18 @@ export const DottedDistance = memoizePart(function DottedDistanceView<Part exten
   props: DottedDistanceProps<Part>,
 ) {
   const { dotSpacing = DOT_SPACING } = props;
+  // It runs from the strip's end, so that the last dot marks the end of the segment.
+  const dots = {
+    d: `M${MAX_SEGMENT_LENGTH - DOT_SIZE / 2} ${DOT_SIZE / 2}H0`,
+    strokeDasharray: [0.1, dotSpacing - 0.1],
+    strokeLinecap: 'round' as const,
+  };
   return (
     <Strip {...props} thickness={DOT_SIZE}>
-      {range(MAX_SEGMENT_LENGTH - DOT_SIZE / 2, 0, -dotSpacing).map(x => (
-        <StageBox key={x} at={{ x, y: DOT_SIZE / 2 }} width={DOT_SIZE} style={styles.dot} />
-      ))}
+      <Svg width="100%" height="100%" viewBox={`0 0 ${MAX_SEGMENT_LENGTH} ${DOT_SIZE}`}>
+        <Path {...dots} stroke={COLORS.surface} strokeWidth={DOT_SIZE} />
+        <Path {...dots} stroke={COLORS.distance} strokeWidth={DOT_SIZE - 2} />
+      </Svg>
     </Strip>
   );
 });
@@ -117,10 +124,4 @@ export const Rope = memoizePart(function RopeView<Part extends string>(props: Se
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
   solid: { boxShadow: SHADOWS.shine },
-  dot: {
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: COLORS.surface,
-    backgroundColor: COLORS.distance,
-  },
 });

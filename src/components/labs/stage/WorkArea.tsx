@@ -1,14 +1,17 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { CLAY_COLORS, COLORS, SHADOWS } from '../../../config/theme';
 import { useFeedback } from '../../../hooks/useFeedback';
+import { StageImage } from './Sprite';
 import { StageBox } from './StageBox';
 import { memoizePart, useStageScale, type PartProps, type StagePoint } from './stageGeometry';
 import { usePart } from './usePart';
 
 /** Keeps floating-point error from leaving the last block uncounted. */
 const BLOCK_TOLERANCE = 1e-6;
+/** The cells in labs/work-grid and labs/work-blocks. A smaller area clips them. */
+const SHEET_COLUMN_COUNT = 8;
+const SHEET_ROW_COUNT = 4;
 
 interface WorkExtent {
   /** Both in cells, and possibly fractional. */
@@ -16,32 +19,10 @@ interface WorkExtent {
   distance: number;
 }
 
-interface Grid {
+interface WorkAreaProps<Part extends string> extends PartProps<Part, WorkExtent> {
   cellSize: number;
   columnCount: number;
   rowCount: number;
-}
-
-interface CellsProps extends Grid {
-  style: ViewStyle;
-}
-
-function Cells({ cellSize, columnCount, rowCount, style }: CellsProps) {
-  const borderRadius = cellSize * useStageScale() * 0.2;
-  return Array.from({ length: columnCount * rowCount }, (_, index) => (
-    <StageBox
-      key={index}
-      at={{
-        x: ((index % columnCount) + 0.5) * cellSize,
-        y: (Math.floor(index / columnCount) + 0.5) * cellSize,
-      }}
-      width={cellSize * 0.92}
-      style={[style, { borderRadius }]}
-    />
-  ));
-}
-
-interface WorkAreaProps<Part extends string> extends PartProps<Part, WorkExtent>, Grid {
   /** The bottom left corner. */
   at: StagePoint;
 }
@@ -53,7 +34,12 @@ export const WorkArea = memoizePart(function WorkAreaView<Part extends string>(
   const { at, cellSize, columnCount, rowCount } = props;
   const extent = usePart<Part, WorkExtent>(props);
   const playFeedback = useFeedback();
-  const grid = { cellSize, columnCount, rowCount };
+  const sheet = {
+    width: SHEET_COLUMN_COUNT * cellSize,
+    height: SHEET_ROW_COUNT * cellSize,
+    anchorX: 0,
+    anchorY: 0,
+  };
   const cellPoints = cellSize * useStageScale();
   // The clipping view and its content move by opposite offsets, which leaves the blocks in place.
   function getOffsetStyle({ force, distance }: WorkExtent, sign: number) {
@@ -85,10 +71,10 @@ export const WorkArea = memoizePart(function WorkAreaView<Part extends string>(
       anchorY={1}
       style={styles.clip}
     >
-      <Cells {...grid} style={styles.emptyCell} />
+      <StageImage {...sheet} image="labs/work-grid" />
       <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
         <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
-          <Cells {...grid} style={styles.block} />
+          <StageImage {...sheet} image="labs/work-blocks" />
         </Animated.View>
       </Animated.View>
     </StageBox>
@@ -97,9 +83,4 @@ export const WorkArea = memoizePart(function WorkAreaView<Part extends string>(
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  emptyCell: { backgroundColor: COLORS.track, opacity: 0.7 },
-  block: {
-    backgroundColor: CLAY_COLORS.violet,
-    boxShadow: `${SHADOWS.shine}, inset 0 -5px 6px ${COLORS.work}`,
-  },
 });

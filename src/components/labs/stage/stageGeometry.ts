@@ -38,6 +38,11 @@ export interface PartProps<Part extends string | number, Value> {
 /** `memo` that keeps a component's type parameter. */
 export const memoizePart = memo as <Component>(component: Component) => Component;
 
+/** A `memo` comparison for props that come from a summary, whose objects are always new. */
+export function isSameJson(previous: unknown, next: unknown): boolean {
+  return JSON.stringify(previous) === JSON.stringify(next);
+}
+
 /** Points per stage unit. */
 export const StageScaleContext = createContext(1);
 

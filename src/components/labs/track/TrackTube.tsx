@@ -5,7 +5,7 @@ import { CLAY_COLORS, COLORS, TINTS } from '../../../config/theme';
 import { sampleTrack } from '../../../domain/labs/trackCurve';
 import { TRACK_LENGTH_M } from '../../../domain/labs/trackModel';
 import { StageBox } from '../stage/StageBox';
-import { GROUND_Y, STAGE_HEIGHT, STAGE_WIDTH } from '../stage/stageGeometry';
+import { GROUND_Y, isSameJson, STAGE_HEIGHT, STAGE_WIDTH } from '../stage/stageGeometry';
 import { getTrackPoint } from './trackLayout';
 
 const SAMPLE_COUNT = 96;
@@ -16,10 +16,6 @@ const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'ro
 interface TrackTubeProps {
   heightsM: readonly number[];
   hasFriction: boolean;
-}
-
-function isSameTrack(previous: TrackTubeProps, next: TrackTubeProps): boolean {
-  return previous.hasFriction === next.hasFriction && `${previous.heightsM}` === `${next.heightsM}`;
 }
 
 /** The track as a tube on posts, and a dashed line at the height of its start. */
@@ -72,4 +68,4 @@ export const TrackTube = memo(function TrackTubeView({ heightsM, hasFriction }: 
       </Svg>
     </StageBox>
   );
-}, isSameTrack);
+}, isSameJson);
