@@ -56,7 +56,7 @@ export const SAFETY: Chapter = {
       rules: [
         { text: '가위질은 어른이 해요', mark: 'tick', fromSec: 0.5 },
         { text: '모두 보안경을 써요', mark: 'tick', fromSec: gogglesSec - 0.6 },
-        { text: '컵 위로 얼굴은 안 돼요', mark: 'cross', fromSec: gogglesSec + 0.6 },
+        { text: '컵 위로 얼굴 내밀지 마요', mark: 'cross', fromSec: gogglesSec + 0.6 },
         { text: '고무 알레르기면 손대지 마요', mark: 'cross', fromSec: gogglesSec + 1.8 },
       ],
     });
@@ -95,7 +95,7 @@ function drawThumbnail(frame: Frame): void {
     drawStroke(frame, {
       points: [
         { x, y: 336 },
-        { x: x, y: 412 - 24 * Math.abs(side) },
+        { x, y: 412 - 24 * Math.abs(side) },
       ],
       color: CLAY_COLORS.blue,
       width: 8,

@@ -181,6 +181,13 @@ export const BANDING: Chapter = {
       shape: timeSec < TAPE_TIMES[0]! - 0.6 ? 'pinch' : 'point',
       armAngle: -0.2,
     });
+    drawLabel(frame, {
+      text: '개구리처럼 꾸며도 좋아요',
+      tone: 'highlight',
+      x: 400,
+      y: 200,
+      fromSec: TAPE_TIMES[1],
+    });
     drawStepBanner(frame, 2, '고무줄 2개를 걸고 붙이기');
   },
 };

@@ -24,12 +24,11 @@ import {
   mixValues,
   type Point,
   selectStep,
-  WIDE_SHOT,
 } from '../../../scripts/video';
 import { CUP, drawFrogOnCup, FULL_JUMP, getJumpHeight, HALF_JUMP, type Jump } from './frog';
 
 export const FLOOR_Y = 620;
-/** At this scale the highest jump stays under the headline. */
+/** At this scale the highest jump stays under the headline in the wide shot. */
 export const JUMP_SCALE = 0.68;
 const CUP_X = 640;
 const DEGUL_SIZE = 300;
@@ -37,7 +36,9 @@ const DEGUL_SIZE = 300;
 const ARM_DISTANCE = 215;
 const SLOW_MOTION_RATE = 0.36;
 const PRESS_CAMERA = { x: 610, y: 440, zoom: 1.35 };
-const COMPARISON_X = [470, 840] as const;
+/** The closest shot that holds the highest jump. */
+const JUMP_CAMERA = { x: 640, y: 380, zoom: 1.24 };
+const COMPARISON_X = [540, 920] as const;
 
 interface PressingOptions {
   height: number;
@@ -121,6 +122,12 @@ function drawTrial(frame: Frame, jump: Jump, pressSec: number, releaseSec: numbe
   drawSlowMotionTag(frame, { fromSec: releaseSec - 0.3 });
 }
 
+/** Tags a slow-motion replay that starts at `fromSec` and freezes at `freezeSec`. */
+export function drawPlaybackTags(frame: Frame, fromSec: number, freezeSec: number): void {
+  drawSlowMotionTag(frame, { fromSec, toSec: freezeSec });
+  drawTag(frame, '멈춘 화면', { fromSec: freezeSec });
+}
+
 const HALF = { pressSec: 4.4, releaseSec: 6.6 };
 const FULL = { pressSec: 0.7, releaseSec: 3.6 };
 
@@ -176,11 +183,11 @@ export const FULL_TRIAL: Chapter = {
   draw(frame) {
     const camera = animateFields(frame.timeSec, [
       [2.4, PRESS_CAMERA],
-      [FULL.releaseSec - 0.2, WIDE_SHOT],
+      [FULL.releaseSec - 0.2, JUMP_CAMERA],
     ]);
     applyCamera(frame, camera);
     drawTrial(frame, FULL_JUMP, FULL.pressSec, FULL.releaseSec);
-    drawStepBanner(frame, 5, '끝까지 눌렀다 놓기');
+    drawStepBanner(frame, 5, '끝까지 눌렀다 놓기', { toSec: FULL.releaseSec });
   },
 };
 
@@ -202,6 +209,7 @@ export const RESULT: Chapter = {
       y: FLOOR_Y,
       gesture: blendGestures(timeSec, [[2.4, 'cheer']]),
     };
+    applyCamera(frame, JUMP_CAMERA);
     drawSetting(frame, 'playroom');
     [HALF_JUMP, FULL_JUMP].forEach((jump, index) => {
       const x = COMPARISON_X[index]!;
@@ -221,18 +229,18 @@ export const RESULT: Chapter = {
       drawLabel(frame, {
         text: index === 0 ? '반만' : '끝까지',
         tone: index === 0 ? 'plain' : 'highlight',
-        x: x + 150,
+        x: x + 140,
         y: FLOOR_Y - 50,
       });
     });
     drawDegul(frame, {
       ...cheering,
       ...animateHops(timeSec, [2.7, 3.8]),
-      x: 180,
-      size: 230,
+      x: 270,
+      size: 200,
       facing: 0.4,
     });
-    drawTag(frame, '가장 높을 때 멈춘 화면');
+    drawPlaybackTags(frame, 0, REPLAY_SEC + FULL_JUMP.apexSec / SLOW_MOTION_RATE);
     drawHeadline(frame, '깊이 누르면 더 높이!', { tone: 'success', fromSec: 1.9 });
   },
 };

@@ -12,7 +12,6 @@ import {
   drawLabel,
   drawSetting,
   drawShots,
-  drawSlowMotionTag,
   drawSparkles,
   type Frame,
   getProgress,
@@ -29,7 +28,7 @@ import {
   getPressedHeight,
   HALF_PRESS,
 } from './frog';
-import { FLOOR_Y, JUMP_SCALE } from './jumping';
+import { drawPlaybackTags, FLOOR_Y, JUMP_SCALE } from './jumping';
 
 /** A half press stores a quarter of the energy, which is one block. */
 const BLOCKS = { x: 1000, y: 330, slotCount: 4, size: 80 };
@@ -153,7 +152,7 @@ function drawRising(frame: Frame): void {
   });
   drawGuide(frame);
   drawSparkles(frame, { x: CUTAWAY.x, y: 230, atSec: APEX_SEC });
-  drawSlowMotionTag(frame, { fromSec: FLIGHT_SHOT_SEC });
+  drawPlaybackTags(frame, FLIGHT_SHOT_SEC, APEX_SEC);
   drawFormula(frame, {
     terms: [
       { text: '탄성 에너지', tone: 'elastic' },
@@ -170,11 +169,11 @@ function drawRising(frame: Frame): void {
 
 export const PRINCIPLE: Chapter = {
   title: '원리: 탄성 에너지',
-  durationSec: 17,
+  durationSec: 17.6,
   lines: [
     { speaker: 'jjirit', text: '손이 고무줄을 늘이는 일을 해요.' },
     { speaker: 'jjirit', text: '깊이 누를수록 탄성 에너지가 많이 저장돼요.' },
-    { speaker: 'jjirit', text: '놓으면 운동 에너지로 바뀌고,', atSec: FLIGHT_SHOT_SEC + 0.2 },
+    { speaker: 'jjirit', text: '놓으면 운동 에너지로 바뀌어요.', atSec: FLIGHT_SHOT_SEC + 0.2 },
     { speaker: 'jjirit', text: '올라가면서 위치 에너지가 돼요.' },
   ],
   sounds: [

@@ -34,8 +34,8 @@ import {
 import { drawRocket, PROPS } from './rocket';
 
 const DISTANCE_SHOT_SEC = 5.4;
-const SECOND_PAGE_SEC = 4.6;
-const FORBIDDEN_PAGE_SEC = 7;
+const SECOND_PAGE_SEC = 4.3;
+const FORBIDDEN_PAGE_SEC = 6.7;
 
 function drawRules(frame: Frame): void {
   drawSetting(frame, 'field');
@@ -56,7 +56,7 @@ function drawRules(frame: Frame): void {
     rules: [
       { text: '도로, 차, 전깃줄은 멀리', mark: 'tick', fromSec: 0.5 },
       { text: '모두 보안경을 써요', mark: 'tick', fromSec: 1.1 },
-      { text: '눈에 튀면 물로 15분', mark: 'tick', fromSec: 1.7 },
+      { text: '눈에 튀면 15분 씻어요', mark: 'tick', fromSec: 1.7 },
       { text: '병 위로 숙이면 안 돼요', mark: 'cross', fromSec: 2.3 },
     ],
   });
@@ -140,10 +140,11 @@ const FORBIDDEN_ITEMS = [
 
 export const MATERIALS: Chapter = {
   title: '준비물',
+  durationSec: 10.9,
   lines: [
-    { speaker: 'adult', text: '식초와 소다의 양은 절대 늘리지 않아요.' },
+    { speaker: 'adult', text: '재료의 양은 절대 늘리지 않아요.' },
     { speaker: 'adult', text: '씻을 물도 챙겨요.', atSec: SECOND_PAGE_SEC },
-    { speaker: 'adult', text: '이것들은 위험해서 절대 안 돼요!', atSec: FORBIDDEN_PAGE_SEC },
+    { speaker: 'adult', text: '돌려 닫는 뚜껑은 절대 안 돼요!', atSec: FORBIDDEN_PAGE_SEC },
   ],
   sounds: [
     { name: 'pop', atSec: 0.3 },

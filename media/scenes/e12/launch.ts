@@ -4,9 +4,11 @@ import {
   type Chapter,
   drawAdult,
   drawDegul,
+  drawDistanceLine,
   drawDust,
   drawHeadline,
   drawLabel,
+  drawQuestionMark,
   drawSetting,
   drawShots,
   drawSparkles,
@@ -87,13 +89,18 @@ function drawLaunch(frame: Frame): void {
   drawHeadline(frame, '위로 솟아요!', { tone: 'success', fromSec: WIDE_SHOT_SEC + 0.2 });
 }
 
-/** The thumbnail: the rocket is too small in the wide shot. */
-function drawLiftOff(frame: Frame): void {
-  const audience = { y: 476, facing: 0.4, gesture: 'cheer' } as const;
+/** Shows the set-up before the launch, because the flight would answer the prediction. */
+function drawThumbnail(frame: Frame): void {
+  const pad = { x: 900, y: 650, scale: 1.45 };
+  const audience = { y: 450, facing: 0.4, gesture: 'wave' } as const;
   drawCloseField(frame);
-  drawAdult(frame, { ...SAFE_ADULT, ...audience, x: 440, size: 300 });
-  drawDegul(frame, { ...SAFE_DEGUL, ...audience, x: 280, size: 160, jump: 20 });
-  drawFlight(frame, { ...CLOSE_PAD, x: 840, y: 656 }, 0.58);
+  drawAdult(frame, { ...SAFE_ADULT, ...audience, x: 300, size: 230 });
+  drawDegul(frame, { ...SAFE_DEGUL, ...audience, x: 180, size: 124 });
+  drawDistanceLine(frame, { from: { x: 350, y: 480 }, to: { x: 740, y: 630 } });
+  drawLabel(frame, { text: '10 m', tone: 'distance', x: 590, y: 480, isInStill: true });
+  drawPadShadow(frame, pad);
+  drawRocket(frame, { ...getStandingRocket(pad), fizz: 1 });
+  drawQuestionMark(frame, { x: 1090, y: 220 });
 }
 
 export const RESULT: Chapter = {
@@ -114,7 +121,7 @@ export const RESULT: Chapter = {
   stillSec: LAUNCH_SEC,
   draw(frame) {
     if (frame.isStill) {
-      drawLiftOff(frame);
+      drawThumbnail(frame);
     } else {
       drawShots(frame, [
         [0, drawFizzing],

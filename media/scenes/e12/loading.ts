@@ -143,7 +143,7 @@ function drawPouring(frame: Frame): void {
 
 function drawSoda(frame: Frame): void {
   const { timeSec, context } = frame;
-  const tissue = { x: 560, y: 540 };
+  const tissue = { x: 570, y: 556 };
   const halfWidth = 100;
   const rolled = getProgress(timeSec, ROLL_SEC, 0.9);
   const rollX = tissue.x + mixValues(-halfWidth, halfWidth, rolled);
@@ -174,13 +174,12 @@ function drawSoda(frame: Frame): void {
   drawLabel(frame, {
     text: '베이킹 소다 5 g',
     tone: 'highlight',
-    x: 500,
-    y: 390,
-    target: { x: tissue.x + 10, y: tissue.y - 24 },
+    x: 510,
+    y: 406,
     fromSec: SODA_SHOT_SEC,
     toSec: ROLL_SEC + 1.1,
   });
-  drawStepBanner(frame, 3, '소다 5 g을 휴지에 말아 넣기', { fromSec: SODA_SHOT_SEC });
+  drawStepBanner(frame, 3, '베이킹 소다 5 g을 휴지에 말아 넣기', { fromSec: SODA_SHOT_SEC });
 }
 
 function drawOpenTissue(frame: Frame, center: Point): void {
@@ -196,7 +195,7 @@ export const LOADING: Chapter = {
   lines: [
     { speaker: 'adult', text: '병에 연필 다리를 붙여요.' },
     { speaker: 'adult', text: '식초 100 mL를 부어요.' },
-    { speaker: 'adult', text: '소다 5 g은 휴지에 말아 넣어요.' },
+    { speaker: 'adult', text: '베이킹 소다는 휴지에 말아 넣어요.' },
   ],
   sounds: [
     { name: 'slide', atSec: 1.5 },

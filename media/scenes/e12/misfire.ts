@@ -11,6 +11,7 @@ import {
   drawLabel,
   drawSetting,
   drawShots,
+  drawTag,
   drawTimer,
   type Frame,
   getProgress,
@@ -95,9 +96,9 @@ function drawToppling(frame: Frame): void {
   // The adult stands upstage, off the line along which the fallen rocket points.
   drawAdult(frame, {
     ...SAFE_ADULT,
-    x: 290,
-    y: 530,
-    size: 380,
+    x: 300,
+    y: 480,
+    size: 330,
     facing: 0.8,
     expression: 'focus',
     rightHand: grip,
@@ -158,6 +159,7 @@ function drawUncorking(frame: Frame): void {
     y: 270,
     fromSec: CORK_SHOT_SEC + 0.6,
   });
+  drawTag(frame, '안 날아갈 때만', { fromSec: CORK_SHOT_SEC });
   drawHeadline(frame, '병 옆에서 마개를 천천히 빼요', { fromSec: CORK_SHOT_SEC });
 }
 

@@ -1,6 +1,7 @@
 import {
   animateValue,
   animateWalk,
+  applyCamera,
   blendGestures,
   type Chapter,
   drawAdult,
@@ -17,6 +18,7 @@ import {
   drawShots,
   type Frame,
   GROUND_LEVELS,
+  mixPoints,
   type Point,
 } from '../../../scripts/video';
 import {
@@ -35,6 +37,9 @@ const TABLE = { x: 900, y: GROUND_Y - 124 };
 const ROOM_BOTTLE_SCALE = 0.42;
 const DISTANCE_SHOT_SEC = 5.4;
 const FORBIDDEN_SEC = 5.8;
+const THUMBNAIL_CAMERA = { x: 640, y: 380, zoom: 1.3 };
+/** The hand rests here, between the middle (0) and the end (1), so that it suggests neither. */
+const NEUTRAL_HAND_POSITION = 0.5;
 
 function drawCappedBottle(frame: Frame, base: Point, scale: number): void {
   const neck = { x: base.x, y: base.y - BOTTLE_HEIGHT * scale, scale };
@@ -106,7 +111,7 @@ function drawDistance(frame: Frame): void {
 }
 
 const FORBIDDEN_ITEMS = [
-  { name: '이', picture: createPartPicture(PROPS, 'tooth') },
+  { name: '치아', picture: createPartPicture(PROPS, 'tooth') },
   { name: '칼', picture: createPartPicture(PROPS, 'knife') },
   { name: '라이터', picture: createPartPicture(PROPS, 'lighter') },
   { name: '식탁 모서리', picture: createPartPicture(PROPS, 'table', { y: -36, scale: 0.7 }) },
@@ -130,7 +135,7 @@ export const MATERIALS: Chapter = {
   title: '준비물',
   lines: [
     { speaker: 'adult', text: '차가운 유리병 음료와 튼튼한 쇠숟가락을 준비해요.' },
-    { speaker: 'adult', text: '이런 것으로는 절대 따지 않아요.', atSec: FORBIDDEN_SEC },
+    { speaker: 'adult', text: '치아나 칼로는 절대 따지 않아요.', atSec: FORBIDDEN_SEC },
   ],
   sounds: [
     { name: 'pop', atSec: 0.3 },
@@ -165,6 +170,14 @@ export const MATERIALS: Chapter = {
   },
 };
 
+function drawThumbnail(frame: Frame): void {
+  const handlePoint = mixPoints(SPOON.middle, SPOON.end, NEUTRAL_HAND_POSITION);
+  applyCamera(frame, THUMBNAIL_CAMERA);
+  drawLever(frame, 0);
+  drawPressingHand(frame, getSpoonPoint(handlePoint));
+  drawQuestionMark(frame, { x: 860, y: 480 });
+}
+
 export const PREDICTION: Chapter = {
   title: '예상하기',
   lines: [
@@ -174,17 +187,41 @@ export const PREDICTION: Chapter = {
       isPrediction: true,
     },
   ],
+  stillSec: 0,
   draw(frame) {
+    if (frame.isStill) {
+      drawThumbnail(frame);
+      return;
+    }
     const middle = getSpoonPoint(SPOON.middle);
     const end = getSpoonPoint(SPOON.end);
+    const handPosition = animateValue(frame.timeSec, [
+      [0.6, NEUTRAL_HAND_POSITION],
+      [1.2, 1],
+      [1.7, 1],
+      [2.5, 0],
+      [3.2, 0],
+      [3.9, NEUTRAL_HAND_POSITION],
+    ]);
     drawLever(frame, 0, { reaction: { expression: 'think' } });
-    drawPressingHand(frame, { x: end.x + 30, y: end.y });
-    drawQuestionMark(frame, { x: 1200, y: 226, fromSec: 4 });
-    drawLabel(frame, { text: '끝', x: end.x, y: 400, target: end, fromSec: 1.2 });
-    drawLabel(frame, { text: '가운데', x: middle.x, y: 400, target: middle, fromSec: 1.9 });
-    drawPrediction(frame, {
-      question: '어디를 누르면 힘이 덜 들까요?',
-      choices: ['손잡이 가운데', '손잡이 끝'],
+    drawPressingHand(frame, mixPoints(middle, end, handPosition));
+    drawQuestionMark(frame, { x: 1200, y: 196, fromSec: 4 });
+    drawLabel(frame, {
+      text: '끝',
+      tone: 'highlight',
+      x: end.x + 30,
+      y: 420,
+      target: end,
+      fromSec: 1.2,
     });
+    drawLabel(frame, {
+      text: '가운데',
+      tone: 'highlight',
+      x: middle.x,
+      y: 420,
+      target: middle,
+      fromSec: 2.2,
+    });
+    drawPrediction(frame, { question: '어디를 누르면 힘이 덜 들까요?', choices: [] });
   },
 };

@@ -10,7 +10,6 @@ import {
   drawHeadline,
   drawLabel,
   drawSlowMotionTag,
-  drawSparkles,
   drawStepBanner,
   type Frame,
   getNoise,
@@ -43,7 +42,6 @@ const GRIP_SEC = 2.8;
 const HOOK_SEC = 2.2;
 const REST_SEC = 4.4;
 const TIP_CLOSE_UP = { x: 590, y: 300, zoom: 1.7 };
-const THUMBNAIL_CAMERA = { x: 640, y: 400, zoom: 1.3 };
 const TRIAL_ANGLE = 0.04;
 const PRESS_SEC = 1.8;
 const POP_SEC = 4.2;
@@ -80,6 +78,7 @@ export const GRIPPING: Chapter = {
       y: 230,
       fromSec: 1.6,
     });
+    drawLabel(frame, { text: '어린이는 2 m 밖', tone: 'distance', x: 1050, y: 450, fromSec: 0.5 });
     drawStepBanner(frame, 1, '장갑 낀 손으로 병목 잡기');
   },
 };
@@ -203,7 +202,7 @@ export const RESULT: Chapter = {
   lines: [
     { speaker: 'adult', text: '이번에는 끝을 천천히 눌러요.' },
     { speaker: 'degul', text: '뻥! 열렸어요!', atSec: POP_SEC },
-    { speaker: 'adult', text: '끝을 누르니까 더 쉬워요.' },
+    { speaker: 'adult', text: '끝을 누르니 힘이 덜 들어요.' },
   ],
   sounds: [
     { name: 'pop', atSec: POP_SEC },
@@ -211,14 +210,12 @@ export const RESULT: Chapter = {
     { name: 'clink', atSec: POP_SEC + CAP_FLIGHT_SEC },
     { name: 'correct', atSec: COMPARE_SEC + 0.6 },
   ],
-  stillSec: POP_SEC + 0.3,
   draw(frame) {
     const { timeSec } = frame;
     const angle = OPENING_ANGLE * getProgress(timeSec, PRESS_SEC, POP_SEC - PRESS_SEC);
     const elapsedSec = timeSec - POP_SEC;
     const end = getSpoonPoint(SPOON.end, angle);
     const middle = getSpoonPoint(SPOON.middle, angle);
-    applyCamera(frame, frame.isStill ? THUMBNAIL_CAMERA : WIDE_SHOT);
     const reaction = {
       gesture: blendGestures(timeSec, [[POP_SEC, 'cheer']]),
       jump: animateHops(timeSec, [POP_SEC + 0.3, POP_SEC + 1.2], 26).jump,
@@ -231,7 +228,6 @@ export const RESULT: Chapter = {
     drawPressingHand(frame, mixPoints(middle, end, getProgress(timeSec, 0.3, 1)));
     drawEffort(frame, SPOON.end, angle, { fromSec: PRESS_SEC });
     drawEffort(frame, SPOON.middle, angle, { fromSec: COMPARE_SEC });
-    drawSparkles(frame, { x: NECK.x, y: NECK.y - 60, atSec: POP_SEC + 0.4 });
     drawLabel(frame, { text: '큰 힘', x: middle.x + 10, y: 622, fromSec: COMPARE_SEC });
     drawLabel(frame, {
       text: '작은 힘',

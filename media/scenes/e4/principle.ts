@@ -6,6 +6,7 @@ import {
   drawHeadline,
   drawLabel,
   drawStroke,
+  drawTag,
   type Frame,
   getProgress,
   type Point,
@@ -21,11 +22,18 @@ import {
   SPOON,
 } from './lever';
 
-const POINTS_SEC = 3.2;
-const POINT_INTERVAL_SEC = 1;
+const POINTS_SEC = 3;
+const POINT_INTERVAL_SEC = 0.7;
 const DISTANCE_SEC = 6.7;
+const MIDDLE_FORCE_SEC = DISTANCE_SEC + 1;
+const END_FORCE_SEC = DISTANCE_SEC + 1.6;
 const REPLAY_SEC = 10.8;
 const REPLAY_DURATION_SEC = 1.8;
+const LEVER_POINTS = [
+  { text: '받침점', tone: 'success', x: 690, y: 440, target: FULCRUM },
+  { text: '힘점', tone: 'force', x: 930, y: 400, target: getSpoonPoint(SPOON.end) },
+  { text: '작용점', tone: 'work', x: 330, y: 200, target: getSpoonPoint(SPOON.tip) },
+] as const;
 
 /** Draws the path that the spoon's `point` has travelled. */
 function drawTravel(frame: Frame, point: Point, angle: number): void {
@@ -33,6 +41,26 @@ function drawTravel(frame: Frame, point: Point, angle: number): void {
   const to = getSpoonPoint(point, angle);
   drawStroke(frame, { points: [from, to], color: COLORS.surface, width: 20 });
   drawStroke(frame, { points: [from, to], color: COLORS.distance, width: 13, dash: [0.1, 17] });
+}
+
+function drawLeverPoints(frame: Frame): void {
+  LEVER_POINTS.forEach((point, index) =>
+    drawLabel(frame, {
+      ...point,
+      fromSec: POINTS_SEC + index * POINT_INTERVAL_SEC,
+      toSec: MIDDLE_FORCE_SEC,
+    }),
+  );
+}
+
+/** Compares the two points by their distance from the fulcrum, and then by their travel. */
+function drawComparisonLabels(frame: Frame, middle: Point, end: Point): void {
+  const toSec = REPLAY_SEC;
+  const travel = { tone: 'distance', fromSec: REPLAY_SEC + 1 } as const;
+  drawLabel(frame, { text: '가까이', x: middle.x, y: 570, fromSec: MIDDLE_FORCE_SEC, toSec });
+  drawLabel(frame, { text: '멀리', x: end.x, y: 450, fromSec: END_FORCE_SEC, toSec });
+  drawLabel(frame, { ...travel, text: '조금', x: middle.x, y: 200 });
+  drawLabel(frame, { ...travel, text: '많이', x: end.x - 10, y: 190 });
 }
 
 export const PRINCIPLE: Chapter = {
@@ -45,7 +73,7 @@ export const PRINCIPLE: Chapter = {
     { speaker: 'adult', text: '그래서 일의 양은 줄지 않아요.' },
   ],
   sounds: [
-    ...[0, 1, 2].map(index => ({
+    ...LEVER_POINTS.map((_, index) => ({
       name: 'pop' as const,
       atSec: POINTS_SEC + index * POINT_INTERVAL_SEC,
     })),
@@ -64,52 +92,15 @@ export const PRINCIPLE: Chapter = {
       drawArtPart(frame.context, PROPS, 'spoon'),
     );
     drawPressingHand(frame, end);
-    const points = [
-      { text: '받침점', tone: 'success', x: 690, y: 440, target: FULCRUM },
-      { text: '힘점', tone: 'force', x: 930, y: 400, target: end },
-      { text: '작용점', tone: 'work', x: 330, y: 200, target: getSpoonPoint(SPOON.tip) },
-    ] as const;
-    points.forEach((point, index) =>
-      drawLabel(frame, {
-        ...point,
-        fromSec: POINTS_SEC + index * POINT_INTERVAL_SEC,
-        toSec: DISTANCE_SEC + 0.6,
-      }),
-    );
-    drawEffort(frame, SPOON.middle, angle, { fromSec: DISTANCE_SEC + 0.6 });
-    drawEffort(frame, SPOON.end, angle, { fromSec: DISTANCE_SEC + 1.4 });
+    drawLeverPoints(frame);
+    drawEffort(frame, SPOON.middle, angle, { fromSec: MIDDLE_FORCE_SEC });
+    drawEffort(frame, SPOON.end, angle, { fromSec: END_FORCE_SEC });
     if (isReplaying) {
       drawTravel(frame, SPOON.middle, angle);
       drawTravel(frame, SPOON.end, angle);
     }
-    drawLabel(frame, {
-      text: '가까이',
-      x: middle.x,
-      y: 570,
-      fromSec: DISTANCE_SEC + 0.6,
-      toSec: REPLAY_SEC,
-    });
-    drawLabel(frame, {
-      text: '멀리',
-      x: end.x,
-      y: 450,
-      fromSec: DISTANCE_SEC + 1.4,
-      toSec: REPLAY_SEC,
-    });
-    drawLabel(frame, {
-      text: '조금',
-      tone: 'distance',
-      x: middle.x,
-      y: 200,
-      fromSec: REPLAY_SEC + 1,
-    });
-    drawLabel(frame, {
-      text: '많이',
-      tone: 'distance',
-      x: end.x - 10,
-      y: 190,
-      fromSec: REPLAY_SEC + 1,
-    });
+    drawComparisonLabels(frame, middle, end);
+    drawTag(frame, '열기 전 모습', { toSec: POINTS_SEC });
     drawHeadline(frame, '숟가락은 지레예요', { toSec: DISTANCE_SEC });
     drawHeadline(frame, '받침점에서 멀면 작은 힘', {
       fromSec: DISTANCE_SEC,

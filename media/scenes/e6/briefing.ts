@@ -20,7 +20,7 @@ const GROUND_Y = GROUND_LEVELS.stage + 24;
 export const SAFETY: Chapter = {
   title: '안전 약속',
   lines: [
-    { speaker: 'adult', text: '어른 두 명과 장갑을 끼고 해요.' },
+    { speaker: 'adult', text: '장갑을 끼고 어른 두 명과 함께 해요.' },
     { speaker: 'adult', text: '줄을 목이나 몸에 절대 감지 않아요.' },
   ],
   sounds: [
@@ -57,8 +57,8 @@ export const SAFETY: Chapter = {
       adultRole: 'required',
       rules: [
         { text: '모두 장갑을 껴요', mark: 'tick', fromSec: 0.5 },
-        { text: '20 cm 남으면 멈춰요', mark: 'tick', fromSec: 1.7 },
-        { text: '목, 손, 몸에 감지 마요', mark: 'cross', fromSec: warningSec },
+        { text: '막대 사이 20 cm면 멈춰요', mark: 'tick', fromSec: 1.7 },
+        { text: '줄을 목, 몸에 감지 마요', mark: 'cross', fromSec: warningSec },
         { text: '확 당기거나 놓지 마요', mark: 'cross', fromSec: warningSec + 1 },
       ],
     });
@@ -92,6 +92,7 @@ export const PREDICTION: Chapter = {
       isPrediction: true,
     },
   ],
+  stillSec: 2.4,
   draw(frame) {
     drawTug(frame, { ...RESTING_TUG, degulExpression: 'think' });
     drawQuestionMark(frame, { x: 240, y: 290, fromSec: 1.5 });

@@ -84,9 +84,9 @@ function drawExplanation(frame: Frame): void {
   drawRopeHand(frame, { ...tackle.hand, x: tackle.hand.x + 36 * getWave(pulledLength, 420) }, 2.75);
   drawStrandForces(frame, points);
   drawLabel(frame, {
-    text: '도르래 구실',
+    text: '도르래 역할',
     tone: 'highlight',
-    x: 1150,
+    x: 1136,
     y: 300,
     target: points[3]!,
     fromSec: 0.6,
@@ -157,7 +157,7 @@ function drawTidying(frame: Frame): void {
 export const PRINCIPLE: Chapter = {
   title: '원리: 여러 가닥의 힘',
   lines: [
-    { speaker: 'adult', text: '막대가 도르래 구실을 해요.' },
+    { speaker: 'adult', text: '막대가 도르래 역할을 해요.' },
     { speaker: 'adult', text: '여러 가닥이 함께 당겨서 힘이 덜 들어요.', atSec: STRANDS_SEC },
     { speaker: 'degul', text: '대신 줄을 아주 길게 당겼어요.', atSec: CLOSING.startSec },
     { speaker: 'adult', text: '그래서 일의 양은 줄지 않아요.' },

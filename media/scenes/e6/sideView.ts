@@ -21,6 +21,7 @@ import {
   type Visibility,
 } from '../../../scripts/video';
 import {
+  drawHandles,
   drawTackle,
   getHandlePoint,
   getPulledLength,
@@ -33,19 +34,20 @@ import {
 } from './tackle';
 
 export const SIDE_VIEW: View = {
-  x: 816,
-  y: 378,
+  x: 790,
+  y: 408,
   pixelsPerMeter: 400,
-  pixelsPerDepth: 52,
-  perspective: 0.2,
-  handleDepths: [-1.4, 1.75],
-  ropeDepths: [-0.62, 0.6],
+  pixelsPerDepth: 34,
+  shearPerDepth: -46,
+  handleDepths: [-1.7, 1.75],
+  ropeDepths: [-0.7, 0.7],
   handleWidth: 20,
-  ropeWidth: 10,
+  ropeWidth: 8,
 };
 export const ADULT_GROUND_Y = 578;
 const ADULT_SIZE = 416;
-const ARM_OFFSET = 98;
+/** From the centre of a handle to its holder. The oblique view puts the right one's tip nearer. */
+const ARM_OFFSETS = { [-1]: 98, [1]: 134 };
 const DEGUL = { x: 240, y: 590, size: 230, facing: 1 };
 const HAND = { x: 352, y: 488 };
 /** The length of rope that one hand draws in before the other takes over. */
@@ -53,6 +55,7 @@ const STROKE_LENGTH = 84;
 const COIL = { x: 420, y: 630, radiusX: 62, radiusY: 17, risePerTurn: 7, startLength: 500 };
 
 export interface TugOptions {
+  /** 0 draws the handles without the rope. */
   turnCount: number;
   /** Keyframes of the gap between the handles, in metres. */
   gapKeyframes: readonly Keyframe<number>[];
@@ -69,7 +72,7 @@ export const RESTING_TUG: TugOptions = {
 };
 
 function getAdultX(gapMeters: number, side: HandleSide): number {
-  return getHandlePoint({ view: SIDE_VIEW, gapMeters }, side, 0).x + side * ARM_OFFSET;
+  return getHandlePoint({ view: SIDE_VIEW, gapMeters }, side, 0).x + side * ARM_OFFSETS[side];
 }
 
 function createAdultPose(
@@ -134,23 +137,8 @@ function getPullingHand(tackle: Tackle, pulledLength: number, phaseOffset: numbe
   return offsetPoint(HAND, { x: STROKE_LENGTH * Math.abs(1 - phase), y: -lift }, angle);
 }
 
-/** Draws the two adults, the handles and 데굴이 on the rope, and returns the handles' state. */
-export function drawTug(frame: Frame, options: TugOptions): Tackle {
-  const { turnCount, gapKeyframes, effort, degulExpression } = options;
-  const tackle = {
-    view: SIDE_VIEW,
-    turnCount,
-    gapMeters: animateValue(frame.timeSec, gapKeyframes),
-    hand: HAND,
-  };
+function drawPuller(frame: Frame, tackle: Tackle, { effort, degulExpression }: TugOptions): void {
   const pulledLength = getPulledLength(tackle);
-  const [left, right] = HANDLE_SIDES.map(side => createAdultPose(frame, tackle, side, options));
-  drawSetting(frame, 'stage');
-  // Nesting puts the handles in front of both bodies and behind all four hands.
-  drawAdult(frame, {
-    ...left!,
-    drawHeld: () => drawAdult(frame, { ...right!, drawHeld: () => drawTackle(frame, tackle) }),
-  });
   drawDegul(frame, {
     ...DEGUL,
     lean: -0.1 * effort,
@@ -167,6 +155,31 @@ export function drawTug(frame: Frame, options: TugOptions): Tackle {
       });
     },
   });
+}
+
+/** Draws the two adults, the handles and 데굴이 on the rope, and returns the handles' state. */
+export function drawTug(frame: Frame, options: TugOptions): Tackle {
+  const { turnCount, gapKeyframes } = options;
+  const tackle = {
+    view: SIDE_VIEW,
+    turnCount,
+    gapMeters: animateValue(frame.timeSec, gapKeyframes),
+    hand: HAND,
+  };
+  const hasRope = turnCount > 0;
+  const drawApparatus = hasRope ? drawTackle : drawHandles;
+  const [left, right] = HANDLE_SIDES.map(side => createAdultPose(frame, tackle, side, options));
+  drawSetting(frame, 'stage');
+  // Nesting puts the handles in front of both bodies and behind all four hands.
+  drawAdult(frame, {
+    ...left!,
+    drawHeld: () => drawAdult(frame, { ...right!, drawHeld: () => drawApparatus(frame, tackle) }),
+  });
+  if (hasRope) {
+    drawPuller(frame, tackle, options);
+  } else {
+    drawDegul(frame, { ...DEGUL, facing: 0.5 });
+  }
   return tackle;
 }
 

@@ -21,8 +21,8 @@ const HANDLE_COLORS = { [-1]: CLAY_COLORS.blue, [1]: CLAY_COLORS.violet };
 export interface View extends Point {
   pixelsPerMeter: number;
   pixelsPerDepth: number;
-  /** The growth of widths per unit of depth. */
-  perspective: number;
+  /** The x offset per unit of depth. An oblique projection keeps the handles parallel. */
+  shearPerDepth: number;
   /** The depths of the ends of a handle, and of the first and last turn of the rope. */
   handleDepths: readonly [far: number, near: number];
   ropeDepths: readonly [far: number, near: number];
@@ -46,7 +46,7 @@ export function getHandlePoint(
 ): Point {
   const halfGap = (gapMeters * view.pixelsPerMeter) / 2;
   return {
-    x: view.x + side * halfGap * (1 + view.perspective * depth),
+    x: view.x + side * halfGap + view.shearPerDepth * depth,
     y: view.y + depth * view.pixelsPerDepth,
   };
 }
@@ -90,20 +90,29 @@ export function getPulledLength(tackle: Tackle): number {
   return measurePath(listRopePoints(start)) - measurePath(listRopePoints(tackle));
 }
 
-function drawHandle({ context }: Frame, tackle: Tackle, side: HandleSide): void {
+interface Broom {
+  side: HandleSide;
+  tip: Point;
+  brush: Point;
+  width: number;
+}
+
+export function drawBroom({ context }: Frame, { side, tip, brush, width }: Broom): void {
+  drawTube(context, { color: HANDLE_COLORS[side], width, isGlossy: true, hasShadow: true }, () => {
+    context.moveTo(tip.x, tip.y);
+    context.lineTo(brush.x, brush.y);
+  });
+  const rotation = Math.atan2(brush.y - tip.y, brush.x - tip.x) + Math.PI / 2;
+  drawArtPart(context, PROPS, 'brush', { ...brush, rotation, scale: width / 26 });
+}
+
+export function drawHandles(frame: Frame, tackle: Tackle): void {
   const { handleDepths, handleWidth } = tackle.view;
-  const far = getHandlePoint(tackle, side, handleDepths[0]);
-  const near = getHandlePoint(tackle, side, handleDepths[1]);
-  drawTube(
-    context,
-    { color: HANDLE_COLORS[side], width: handleWidth, isGlossy: true, hasShadow: true },
-    () => {
-      context.moveTo(far.x, far.y);
-      context.lineTo(near.x, near.y);
-    },
-  );
-  const rotation = Math.atan2(near.y - far.y, near.x - far.x) + Math.PI / 2;
-  drawArtPart(context, PROPS, 'brush', { ...near, rotation, scale: handleWidth / 26 });
+  for (const side of HANDLE_SIDES) {
+    const tip = getHandlePoint(tackle, side, handleDepths[0]);
+    const brush = getHandlePoint(tackle, side, handleDepths[1]);
+    drawBroom(frame, { side, tip, brush, width: handleWidth });
+  }
 }
 
 /** Strands that run to the right pass under the handles, and those that return pass over them. */
@@ -118,7 +127,7 @@ export function drawTackle(frame: Frame, tackle: Tackle, points = listRopePoints
       }
     });
   drawStrands(0);
-  HANDLE_SIDES.forEach(side => drawHandle(frame, tackle, side));
+  drawHandles(frame, tackle);
   drawStrands(1);
   const knot = getHandlePoint(tackle, -1, tackle.view.ropeDepths[0]);
   drawArtPart(frame.context, PROPS, 'knot', { ...knot, scale: handleWidth / 30 });

@@ -22,7 +22,7 @@ export const TOP_VIEW: View = {
   y: 400,
   pixelsPerMeter: 470,
   pixelsPerDepth: 205,
-  perspective: 0,
+  shearPerDepth: 0,
   handleDepths: [-1.3, 1.22],
   ropeDepths: [-0.66, 0.5],
   handleWidth: 34,
