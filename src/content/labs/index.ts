@@ -1,7 +1,7 @@
 import labs from './labs.json';
 import sortingItems from './sortingItems.json';
 
-export interface LabChallenge {
+interface LabChallenge {
   id: string;
   prompt: string;
   /** One sentence, shown when the challenge is completed. */

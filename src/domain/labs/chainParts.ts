@@ -9,7 +9,7 @@ export const SOURCES = {
   water: { kind: 'potential' },
 } as const satisfies Record<string, { kind: EnergyKind }>;
 
-export const CONVERTERS = {
+const CONVERTERS = {
   waterWheel: { source: 'water', efficiency: 0.8 },
   solarPanel: { source: 'sun', efficiency: 0.2 },
   windmill: { source: 'wind', efficiency: 0.4 },

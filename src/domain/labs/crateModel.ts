@@ -2,17 +2,17 @@ import { clampNumber } from '../numbers';
 import { TIME_STEP_SEC } from '../timeStep';
 import { stepTowards, type LabModel } from './labModel';
 
-export const CRATE_WEIGHT_N = 20;
-export const CRATE_FRICTION_N = 10;
-export const BOULDER_PUSH_N = 20;
-export const CARRY_HEIGHT_M = 1;
+const CRATE_WEIGHT_N = 20;
+const CRATE_FRICTION_N = 10;
+const BOULDER_PUSH_N = 20;
+const CARRY_HEIGHT_M = 1;
 export const PATH_LENGTH_M = 1;
 const SPEED_M_PER_SEC = 1;
 const GOAL_DISTANCE_M = 0.85;
 const STRAIN_GOAL_SEC = 1;
 const STRAIN_DURATION_SEC = 1.8;
 
-export type CrateActivity = 'rest' | 'slide' | 'lift' | 'lower' | 'carry' | 'strain';
+type CrateActivity = 'rest' | 'slide' | 'lift' | 'lower' | 'carry' | 'strain';
 
 export interface CrateState {
   xM: number;

@@ -28,7 +28,7 @@ export interface LeverState {
   isHeld: boolean;
 }
 
-export type LeverAction =
+type LeverAction =
   | { type: 'drag'; part: LeverPart; positionM: number }
   | { type: 'release' }
   | { type: 'shift'; part: LeverPart; direction: number }

@@ -27,7 +27,7 @@ export interface MachineState {
   strainSec: number;
 }
 
-export type MachineAction =
+type MachineAction =
   | { type: 'setMachine'; machine: Machine }
   | { type: 'setRampLength'; lengthM: number }
   | { type: 'move'; fraction: number };

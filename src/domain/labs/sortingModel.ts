@@ -3,7 +3,7 @@ import { TIME_STEP_SEC } from '../timeStep';
 import type { LabModel } from './labModel';
 
 /** The kinds that each item visibly shows, the most prominent first. Any of them is correct. */
-export const ITEM_ENERGY_KINDS = {
+const ITEM_ENERGY_KINDS = {
   sun: ['light', 'thermal'],
   pinwheel: ['kinetic'],
   rock: ['potential'],
@@ -23,7 +23,7 @@ const ROUNDS: { challengeId: string; kinds: EnergyKind[] }[] = [
   { challengeId: 'sort-stored', kinds: ['potential', 'elastic', 'chemical'] },
 ];
 
-export interface EnergyBin {
+interface EnergyBin {
   kind: EnergyKind;
   item: SortingItem | null;
 }

@@ -1,16 +1,41 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../../config/theme';
+import { COLORS, RADII, SHADOWS, SIZES, SPACING, type ColorName } from '../../../config/theme';
 import type { LabSession } from '../../../hooks/useLabSession';
 import { Badge } from '../../common/Badge';
 import { ClayImage } from '../../common/ClayImage';
 import { Entrance } from '../../common/Entrance';
 import { Icon } from '../../common/Icon';
-import { SpringPressable } from '../../common/SpringPressable';
+import { SpringPressable, type SpringPressableProps } from '../../common/SpringPressable';
 import { Typography } from '../../common/Typography';
 
 const MARKER_SIZE = 24;
+
+interface ChipButtonProps extends SpringPressableProps {
+  label: string;
+  color: ColorName;
+}
+
+/** A small pill inside a full-height touch target. */
+function ChipButton({ label, color, children, ...pressableProps }: ChipButtonProps) {
+  return (
+    <SpringPressable {...pressableProps} style={styles.target}>
+      <View style={styles.chip}>
+        {children}
+        <Typography
+          aria-hidden
+          variant="tag"
+          color={color}
+          maxFontSizeMultiplier={1}
+          style={styles.text}
+        >
+          {label}
+        </Typography>
+      </View>
+    </SpringPressable>
+  );
+}
 
 interface ChallengeMarkersProps {
   session: LabSession;
@@ -46,24 +71,14 @@ function ChallengeMarkers({ session }: ChallengeMarkersProps) {
     );
   }
   return (
-    <SpringPressable
+    <ChipButton
+      label={t('labs.replay')}
+      color="link"
       accessibilityLabel={`${t('labs.replay')}, ${progressLabel}`}
       onPress={() => openChallenge(0)}
-      style={styles.target}
     >
-      <View style={styles.chip}>
-        {markers}
-        <Typography
-          aria-hidden
-          variant="tag"
-          color="link"
-          maxFontSizeMultiplier={1}
-          style={styles.text}
-        >
-          {t('labs.replay')}
-        </Typography>
-      </View>
-    </SpringPressable>
+      {markers}
+    </ChipButton>
   );
 }
 
@@ -80,29 +95,19 @@ export const LabToolbar = memo(function LabToolbarView(props: LabToolbarProps) {
     <View style={styles.toolbar}>
       <ChallengeMarkers session={session} />
       {!session.isCelebrating && (
-        <SpringPressable
+        <ChipButton
+          label={t('common.learnMore')}
+          color="note"
           accessibilityLabel={t('common.learnMore')}
           aria-expanded={areReadingsShown}
           onPress={() => onReadingsShownChange(!areReadingsShown)}
-          style={styles.target}
         >
-          <View style={[styles.chip, styles.noteChip]}>
-            {areReadingsShown ? (
-              <Icon name="close" size={MARKER_SIZE} color="note" />
-            ) : (
-              <ClayImage name="characters/owl-explain" size={MARKER_SIZE} />
-            )}
-            <Typography
-              aria-hidden
-              variant="tag"
-              color="note"
-              maxFontSizeMultiplier={1}
-              style={styles.text}
-            >
-              {t('common.learnMore')}
-            </Typography>
-          </View>
-        </SpringPressable>
+          {areReadingsShown ? (
+            <Icon name="close" size={MARKER_SIZE} color="note" />
+          ) : (
+            <ClayImage name="characters/owl-explain" size={MARKER_SIZE} />
+          )}
+        </ChipButton>
       )}
     </View>
   );
@@ -127,7 +132,6 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
     boxShadow: SHADOWS.pill,
   },
-  noteChip: { backgroundColor: COLORS.noteSurface },
   text: { paddingLeft: 2, paddingRight: SPACING.xs },
   marker: {
     width: MARKER_SIZE,
