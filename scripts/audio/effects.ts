@@ -1,4 +1,4 @@
-import type { SoundName } from '../../src/services/feedback';
+import type { SoundEffectName } from '../../src/services/feedback';
 import { type Layer, synthesizeLayers } from './synthesizer';
 
 interface Effect {
@@ -33,7 +33,7 @@ function repeatLayer(layer: Layer, count: number, stepSec: number): Layer[] {
 
 const SWELL = { envelope: 'swell' } as const;
 
-export const APP_EFFECTS: Record<SoundName, Effect> = {
+export const APP_EFFECTS: Record<SoundEffectName, Effect> = {
   tap: { volume: 0.45, layers: [createSweep(520, 880, 0.08)] },
   correct: { volume: 0.8, layers: createArpeggio([76, 79, 84], 0.09, 0.5) },
   wrong: { volume: 0.55, layers: createArpeggio([64, 60], 0.16, 0.4) },

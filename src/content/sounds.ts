@@ -1,6 +1,6 @@
-import type { SoundName } from '../services/feedback';
+import type { SoundEffectName } from '../services/feedback';
 
-export const SOUND_SOURCES: Record<SoundName, number> = {
+export const SOUND_SOURCES: Record<SoundEffectName, number> = {
   tap: require('../../assets/sounds/tap.wav'),
   correct: require('../../assets/sounds/correct.wav'),
   wrong: require('../../assets/sounds/wrong.wav'),

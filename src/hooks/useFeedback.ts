@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import type { HapticName, SoundName } from '../services/feedback';
+import type { HapticName, SoundEffectName } from '../services/feedback';
 import { useAppContext } from './useAppContext';
 
-const HAPTICS_BY_SOUND: Partial<Record<SoundName, HapticName>> = {
+const HAPTICS_BY_SOUND: Partial<Record<SoundEffectName, HapticName>> = {
   correct: 'success',
   celebrate: 'success',
   bell: 'success',
@@ -15,7 +15,7 @@ const HAPTICS_BY_SOUND: Partial<Record<SoundName, HapticName>> = {
 };
 
 /** Returns a stable function that plays an event's sound and haptic, each behind its setting. */
-export function useFeedback(): (name: SoundName) => void {
+export function useFeedback(): (name: SoundEffectName) => void {
   const { services, store } = useAppContext();
   return useCallback(
     name => {

@@ -1,4 +1,4 @@
-export type SoundName =
+export type SoundEffectName =
   | 'tap'
   | 'correct'
   | 'wrong'
@@ -14,7 +14,7 @@ export type SoundName =
   | 'tick';
 
 export interface SoundService {
-  playSound(name: SoundName): void;
+  playSound(name: SoundEffectName): void;
   /** Restores the audio session for effects, which a video player changes on iOS. */
   restoreAudioMode(): void;
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
+import { useDeferredValue, type ReactNode, type Ref } from 'react';
 import { ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../config/theme';
 import { useScreenGeometry } from '../../hooks/useScreenGeometry';
@@ -31,7 +31,10 @@ export interface ScreenLayoutProps {
 }
 
 export function Screen(props: ScreenLayoutProps) {
-  const { layout = 'scroll', topBar, footer, isImmersive = false, children } = props;
+  const { layout = 'scroll', topBar, footer, isImmersive = false } = props;
+  // The scene and the top bar answer a tap at once. The content follows during the transition.
+  const isContentMounted = useDeferredValue(true, false);
+  const children = isContentMounted && props.children;
   const isFocused = useIsFocused();
   const { insets, contentWidth } = useScreenGeometry();
   const column = { width: contentWidth, alignSelf: 'center' } as const;
@@ -52,7 +55,7 @@ export function Screen(props: ScreenLayoutProps) {
       )}
       <SceneBackground name={props.background} />
       <View collapsable={false} aria-hidden={props.isOverlayModal} style={styles.fill}>
-        {props.underlay}
+        {isContentMounted && props.underlay}
         {!isImmersive && (
           <View style={[styles.topBar, column, { marginTop: insets.top }]}>{topBar}</View>
         )}

@@ -8,13 +8,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { SPRINGS } from '../../config/theme';
 import { useFeedback } from '../../hooks/useFeedback';
-import type { SoundName } from '../../services/feedback';
+import type { SoundEffectName } from '../../services/feedback';
 
 const PRESS_DURATION_MS = 70;
 const PRESS_DEPTH = 3;
 const PRESS_SHRINK = 0.03;
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const TransformablePressable = Animated.createAnimatedComponent(Pressable);
 
 export interface SpringPressableProps extends Omit<
   PressableProps,
@@ -23,7 +23,7 @@ export interface SpringPressableProps extends Omit<
   accessibilityLabel: string;
   onPress: () => void;
   /** Null when the handler plays its own sound. */
-  sound?: SoundName | null;
+  sound?: SoundEffectName | null;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -52,7 +52,7 @@ export function SpringPressable({
   }
 
   return (
-    <AnimatedPressable
+    <TransformablePressable
       role="button"
       {...pressableProps}
       onPress={handlePress}

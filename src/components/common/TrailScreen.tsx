@@ -60,7 +60,7 @@ export function TrailScreen({
   const column = { left: columnLeft, width: columnWidth };
   return (
     <Screen
-      background="backgrounds/hills-top"
+      background="backgrounds/hills-middle"
       layout="none"
       topBar={topBar}
       underlay={

@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { SOUND_SOURCES } from '../../content/sounds';
-import type { SoundName, SoundService } from '../feedback';
+import type { SoundEffectName, SoundService } from '../feedback';
 
 function restoreAudioMode(): void {
   // The native defaults differ between iOS and Android, so every field is explicit.
@@ -14,10 +14,10 @@ function restoreAudioMode(): void {
 }
 
 export function createNativeSound(): SoundService {
-  const players: Partial<Record<SoundName, AudioPlayer>> = {};
+  const players: Partial<Record<SoundEffectName, AudioPlayer>> = {};
   restoreAudioMode();
 
-  function playSound(name: SoundName): void {
+  function playSound(name: SoundEffectName): void {
     // Without keepAudioSessionActive, iOS stops a playing video when an effect ends.
     const player = (players[name] ??= createAudioPlayer(SOUND_SOURCES[name], {
       keepAudioSessionActive: true,
