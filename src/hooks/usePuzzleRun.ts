@@ -7,11 +7,11 @@ import {
   type PuzzleSimulation,
 } from '../domain/toolPuzzle/simulation';
 import type { BoardPose, RunEvent } from '../domain/toolPuzzle/types';
-import type { SoundName } from '../services/feedback';
+import type { SoundEffectName } from '../services/feedback';
 import { useFeedback } from './useFeedback';
 import { useJsFixedStepLoop } from './useJsFixedStepLoop';
 
-const EVENT_SOUNDS: Record<RunEvent, SoundName> = {
+const EVENT_SOUNDS: Record<RunEvent, SoundEffectName> = {
   bounce: 'bounce',
   caught: 'place',
   thrown: 'launch',
@@ -34,13 +34,12 @@ export function usePuzzleRun(
   const simulationRef = useRef<PuzzleSimulation | null>(null);
 
   useEffect(() => {
-    simulationRef.current = phase === 'running' ? createSimulation(config, placements) : null;
-  }, [config, phase, placements]);
-
-  useEffect(() => {
+    const simulation = phase === 'running' ? createSimulation(config, placements) : null;
+    simulationRef.current = simulation;
     const finalFrame = phase === 'finished' ? lastRun?.frames.at(-1) : undefined;
-    pose.set(finalFrame ?? getInitialPose(config));
-  }, [config, phase, lastRun, pose]);
+    // The first step is taken here, because the loop needs two frames to measure a duration.
+    pose.set(simulation?.step() ?? finalFrame ?? getInitialPose(config));
+  }, [config, phase, placements, lastRun, pose]);
 
   function advanceRun(stepCount: number) {
     const simulation = simulationRef.current;

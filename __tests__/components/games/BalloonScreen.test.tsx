@@ -67,6 +67,12 @@ test('a retry after losing every life shows the safe route', async () => {
   expect(screen.getAllByTestId('route-dot').length).toBeGreaterThan(0);
 });
 
+test('a marker announces the island while it is off screen', async () => {
+  await openLevel(1);
+
+  expect(screen.getAllByTestId('course-marker')).toHaveLength(1);
+});
+
 test('the flight stands still in the background', async () => {
   await openLevel(STORM_LEVEL_INDEX);
   toggleHeat();

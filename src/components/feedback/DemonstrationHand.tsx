@@ -18,7 +18,11 @@ interface DemonstrationHandProps {
 }
 
 /** Shows a gesture and lets every touch through. */
-export function DemonstrationHand({ from, to = from, size = DEFAULT_SIZE }: DemonstrationHandProps) {
+export function DemonstrationHand({
+  from,
+  to = from,
+  size = DEFAULT_SIZE,
+}: DemonstrationHandProps) {
   const fraction = useLoopFraction(STROKE_DURATION_MS);
   const handStyle = useAnimatedStyle(() => ({
     transform: [

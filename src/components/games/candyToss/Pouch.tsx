@@ -86,9 +86,10 @@ export const Pouch = memo(function PouchView({ config, toss, viewport }: TossPie
       <Animated.View style={[box, styles.pouch, reactionStyle]}>
         <ClayImage name="props/pouch" size={box.width} />
       </Animated.View>
-      {range(BURST.starCount).map(index => (
-        <BurstStar key={index} index={index} caughtSec={caughtSec} viewport={viewport} />
-      ))}
+      {toss.isHit &&
+        range(BURST.starCount).map(index => (
+          <BurstStar key={index} index={index} caughtSec={caughtSec} viewport={viewport} />
+        ))}
     </Animated.View>
   );
 });

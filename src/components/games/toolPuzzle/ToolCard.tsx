@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, TINTS } from '../../../config/theme';
@@ -17,7 +18,11 @@ interface ToolCardProps {
 }
 
 /** Fills its parent. */
-export function ToolCard({ tool, count = 1, isSelected = false }: ToolCardProps) {
+export const ToolCard = memo(function ToolCardView({
+  tool,
+  count = 1,
+  isSelected = false,
+}: ToolCardProps) {
   const { t } = useTranslation();
   const { image, tint } = TOOL_CARDS[tool];
   const { gradient, edge } = TINTS[tint];
@@ -47,7 +52,7 @@ export function ToolCard({ tool, count = 1, isSelected = false }: ToolCardProps)
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1, alignItems: 'center', paddingVertical: '3%', borderRadius: RADII.small },

@@ -21,7 +21,7 @@ import { usePuzzleRun } from '../../../hooks/usePuzzleRun';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
 import { useTimeout } from '../../../hooks/useTimeout';
 import type { ScreenProps } from '../../../navigation/routes';
-import type { SoundName } from '../../../services/feedback';
+import type { SoundEffectName } from '../../../services/feedback';
 import { Button } from '../../common/Button';
 import { ClayImage } from '../../common/ClayImage';
 import { Pill } from '../../common/Pill';
@@ -34,7 +34,7 @@ import { getStageLayout } from './stageLayout';
 
 /** How long the bell and 데굴이 react before the result covers them. */
 const REACTION_DURATION_MS = { cleared: 1200, failed: 600 };
-const ACTION_SOUNDS: Partial<Record<PuzzleAction['type'], SoundName>> = {
+const ACTION_SOUNDS: Partial<Record<PuzzleAction['type'], SoundEffectName>> = {
   tapCard: 'tap',
   tapSlot: 'place',
   dropCard: 'place',

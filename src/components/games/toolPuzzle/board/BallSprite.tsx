@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { BALL } from '../../../../domain/toolPuzzle/dimensions';
 import type { BoardPose } from '../../../../domain/toolPuzzle/types';
@@ -10,7 +11,7 @@ interface BallSpriteProps {
   pose: SharedValue<BoardPose>;
 }
 
-export function BallSprite({ pose }: BallSpriteProps) {
+export const BallSprite = memo(function BallSpriteView({ pose }: BallSpriteProps) {
   const scale = usePointsPerMetre();
   const ballStyle = useAnimatedStyle(() => {
     const { x, y, angle } = pose.value.ball;
@@ -27,4 +28,4 @@ export function BallSprite({ pose }: BallSpriteProps) {
       <Sprite image="props/ball" width={2 * BALL.radius * PICTURE_RATIO} />
     </Anchor>
   );
-}
+});

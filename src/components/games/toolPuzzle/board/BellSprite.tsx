@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -22,7 +22,7 @@ interface BellSpriteProps {
 }
 
 /** A bell that swings and scatters stars when the ball hits it. */
-export function BellSprite({ position, isRinging }: BellSpriteProps) {
+export const BellSprite = memo(function BellSpriteView({ position, isRinging }: BellSpriteProps) {
   const ringFraction = useSharedValue(0);
   useEffect(() => {
     ringFraction.set(
@@ -62,4 +62,4 @@ export function BellSprite({ position, isRinging }: BellSpriteProps) {
       </Anchor>
     </Anchor>
   );
-}
+});

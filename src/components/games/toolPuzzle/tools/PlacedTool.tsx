@@ -1,4 +1,4 @@
-import { useEffect, type ComponentType } from 'react';
+import { memo, useEffect, type ComponentType } from 'react';
 import {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -42,7 +42,12 @@ interface PlacedToolProps {
 }
 
 /** A tool that pops into its slot and swings round when it is flipped. */
-export function PlacedTool({ config, placement, pose, isFaded = false }: PlacedToolProps) {
+export const PlacedTool = memo(function PlacedToolView({
+  config,
+  placement,
+  pose,
+  isFaded = false,
+}: PlacedToolProps) {
   const { slotIndex, tool, direction } = placement;
   const toolPose = useSharedValue(INITIAL_TOOL_POSE);
   // Every frame brings a new pose object, but a resting tool must not update its views.
@@ -72,4 +77,4 @@ export function PlacedTool({ config, placement, pose, isFaded = false }: PlacedT
       <ToolView config={config} placement={placement} pose={toolPose} />
     </Anchor>
   );
-}
+});
