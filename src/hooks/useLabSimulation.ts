@@ -1,14 +1,12 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { useCallback, useEffect, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { LabModel } from '../domain/labs/labModel';
 import { useFixedStepLoop } from './useFixedStepLoop';
 import type { LabSession } from './useLabSession';
+import { useStateSummary } from './useStateSummary';
 
-/**
- * Runs `model` on the UI thread. React receives only the result of the worklet `summarizeState`,
- * and renders only when that changes, so a summary must hold no continuously changing value.
- */
+/** Runs `model` on the UI thread. React receives only the result of the worklet `summarizeState`. */
 export function useLabSimulation<State, Action, Summary>(
   model: LabModel<State, Action>,
   session: LabSession,
@@ -19,12 +17,8 @@ export function useLabSimulation<State, Action, Summary>(
   const { reportAction } = session.demonstration;
   const challengeId = session.challenge?.id ?? null;
   const [initialState] = useState(() => createState(challengeId));
-  // As a string, a summary compares by value and crosses threads cheaply.
-  const [summaryJson, setSummaryJson] = useState(() =>
-    JSON.stringify(summarizeState(initialState)),
-  );
-  const summary = useMemo(() => JSON.parse(summaryJson) as Summary, [summaryJson]);
   const state = useSharedValue(initialState);
+  const summary = useStateSummary(state, summarizeState);
   // Set together with the state, so that a challenge is never tested on its predecessor's state.
   const openChallengeId = useSharedValue<string | null>(null);
   const hasActed = useSharedValue(false);
@@ -50,15 +44,6 @@ export function useLabSimulation<State, Action, Summary>(
     [state, stepState, openChallengeId, isChallengeMet, completeChallenge],
   );
   useFixedStepLoop(advanceState, true);
-
-  useAnimatedReaction(
-    () => JSON.stringify(summarizeState(state.value)),
-    (current, previous) => {
-      if (current !== previous) {
-        scheduleOnRN(setSummaryJson, current);
-      }
-    },
-  );
 
   /** Callable from a gesture on the UI thread and from a button on the JavaScript thread. */
   const dispatch = useCallback(

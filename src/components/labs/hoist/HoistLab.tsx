@@ -13,6 +13,7 @@ import {
 import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
 import { LabButton } from '../frame/LabButton';
+import { LiveValue } from '../frame/LiveValue';
 import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { formatQuantity } from '../frame/formatReadings';
@@ -28,6 +29,7 @@ import {
   BASKET_X,
   CELL_SIZE,
   getHoistLayout,
+  getLevel,
   GRID_ORIGIN,
   SHEAVE_RADIUS,
   summarizeHoist,
@@ -50,10 +52,8 @@ export function HoistLab({ session }: LabProps) {
   const { t } = useTranslation();
   const { state, summary, dispatch } = useLabSimulation(HOIST_MODEL, session, summarizeHoist);
   const layout = useDerivedValue(() => getHoistLayout(state.value));
-  const { appleCount, level, blockCount, firstSolutionAppleCount } = summary;
+  const { appleCount, firstSolutionAppleCount } = summary;
   const hasFirstShape = session.challenge?.id === 'two-ways' && firstSolutionAppleCount !== null;
-  const isSeekingSecondShape =
-    hasFirstShape && blockCount === TWO_WAYS_WORK_J && !session.isCelebrating;
   useFeedbackOnIncrease(appleCount, 'place');
 
   function getReadings() {
@@ -69,6 +69,39 @@ export function HoistLab({ session }: LabProps) {
     dispatch({ type: 'setHeight', heightM: Math.round(state.get().targetHeightM) + changeM });
   }
 
+  function renderStatus(level: number) {
+    const key = level === 0 ? 'hint' : 'status';
+    return <StatusLine text={t(`workLabs.hoist.${key}`, { appleCount, level })} />;
+  }
+
+  function renderHeightButtons(level: number) {
+    return (
+      <>
+        <LabButton
+          icon="arrow-down"
+          label={t('labs.lower')}
+          disabled={level === 0}
+          onPress={() => changeHeight(-1)}
+        />
+        <LabButton
+          icon="arrow-up"
+          label={t('labs.raise')}
+          isPrimary
+          disabled={level === MAX_HOIST_HEIGHT_M}
+          onPress={() => changeHeight(1)}
+        />
+      </>
+    );
+  }
+
+  function renderBlockLabel(level: number) {
+    const blockCount = appleCount * APPLE_WEIGHT_N * level;
+    const needsSecondShape =
+      hasFirstShape && blockCount === TWO_WAYS_WORK_J && !session.isCelebrating;
+    const text = t(`workLabs.hoist.${needsSecondShape ? 'oneMore' : 'blocks'}`, { blockCount });
+    return <StageLabel at={BLOCKS_LABEL_CENTER} color="work" text={text} />;
+  }
+
   return (
     <LabFrame
       session={session}
@@ -76,28 +109,15 @@ export function HoistLab({ session }: LabProps) {
       gesture={session.challengeIndex === 0 ? BASKET_GESTURE : CORNER_GESTURE}
       getReadings={getReadings}
       meter={
-        <StatusLine
-          text={t(level === 0 ? 'workLabs.hoist.hint' : 'workLabs.hoist.status', {
-            appleCount,
-            level,
-          })}
-        />
+        <LiveValue state={state} getValue={getLevel}>
+          {renderStatus}
+        </LiveValue>
       }
       controls={
         <>
-          <LabButton
-            icon="arrow-down"
-            label={t('labs.lower')}
-            disabled={level === 0}
-            onPress={() => changeHeight(-1)}
-          />
-          <LabButton
-            icon="arrow-up"
-            label={t('labs.raise')}
-            isPrimary
-            disabled={level === MAX_HOIST_HEIGHT_M}
-            onPress={() => changeHeight(1)}
-          />
+          <LiveValue state={state} getValue={getLevel}>
+            {renderHeightButtons}
+          </LiveValue>
           <LabButton
             icon="remove"
             label={t('workLabs.hoist.removeApple')}
@@ -133,13 +153,9 @@ export function HoistLab({ session }: LabProps) {
           style={styles.firstShape}
         />
       )}
-      <StageLabel
-        at={BLOCKS_LABEL_CENTER}
-        color="work"
-        text={t(isSeekingSecondShape ? 'workLabs.hoist.oneMore' : 'workLabs.hoist.blocks', {
-          blockCount,
-        })}
-      />
+      <LiveValue state={state} getValue={getLevel}>
+        {renderBlockLabel}
+      </LiveValue>
       <Rope layout={layout} part="pullRope" />
       <Rope layout={layout} part="loadRope" />
       <Sprite layout={layout} part="sheave" image="labs/sheave" width={2 * SHEAVE_RADIUS + 8} />

@@ -1,4 +1,4 @@
-import { getHoistWorkJ, type HoistAction, type HoistState } from '../../../domain/labs/hoistModel';
+import { type HoistAction, type HoistState } from '../../../domain/labs/hoistModel';
 import { createSegment, GROUND_Y, type Pose, type StagePoint } from '../stage/stageGeometry';
 
 /** One cell is 1 N across and 1 m high. */
@@ -52,12 +52,16 @@ export function getHoistLayout(state: HoistState) {
   };
 }
 
+/** Returns the basket's height in whole cells. */
+export function getLevel(state: HoistState): number {
+  'worklet';
+  return Math.round(state.heightM);
+}
+
 export function summarizeHoist(state: HoistState) {
   'worklet';
   return {
     appleCount: state.appleCount,
-    level: Math.round(state.heightM),
-    blockCount: getHoistWorkJ({ ...state, heightM: Math.round(state.heightM) }),
     firstSolutionAppleCount: state.solutionAppleCounts[0] ?? null,
   };
 }

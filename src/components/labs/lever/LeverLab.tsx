@@ -14,12 +14,10 @@ import {
   type LeverPart,
 } from '../../../domain/labs/leverModel';
 import { useFeedback } from '../../../hooks/useFeedback';
-import { useFeedbackOnIncrease } from '../../../hooks/useFeedbackOnIncrease';
 import { useLabSimulation } from '../../../hooks/useLabSimulation';
 import type { ImageName } from '../../../types/content';
 import { Button } from '../../common/Button';
 import { LabButton } from '../frame/LabButton';
-import { StatusLine } from '../frame/StatusLine';
 import { LabFrame, type LabProps } from '../frame/LabFrame';
 import { formatQuantity } from '../frame/formatReadings';
 import { Anchor } from '../stage/Anchor';
@@ -30,6 +28,7 @@ import { StageBox } from '../stage/StageBox';
 import { BASE_ANCHOR_Y, createSegment } from '../stage/stageGeometry';
 import { StageLabel } from '../stage/StageLabel';
 import { getLeverLayout, PLANK_LEFT_X, summarizeLever, UNITS_PER_M } from './leverLayout';
+import { LeverStatus } from './LeverStatus';
 
 const PARTS: LeverPart[] = ['effort', 'fulcrum', 'load'];
 const DEGUL_IMAGES = ['characters/degul-oops', 'characters/degul-cheer'] as const;
@@ -52,7 +51,6 @@ export function LeverLab({ session }: LabProps) {
   const layout = useDerivedValue(() => getLeverLayout(state.value));
   const [selectedPart, setSelectedPart] = useState<LeverPart>('load');
   const playFeedback = useFeedback();
-  const { torqueSign } = summary;
   const load = LOADS[summary.load];
   const partImages: Record<LeverPart, ImageName> = {
     effort: 'characters/degul-hello',
@@ -67,7 +65,6 @@ export function LeverLab({ session }: LabProps) {
       }
     },
   );
-  useFeedbackOnIncrease(torqueSign === 0, 'star');
 
   function getReadings() {
     const armsM = getArmsM(state.get());
@@ -81,19 +78,13 @@ export function LeverLab({ session }: LabProps) {
     });
   }
 
-  const tiltKey = torqueSign > 0 ? 'rightDown' : 'leftDown';
   return (
     <LabFrame
       session={session}
       scene="labs/scenes/playground"
       gesture={GESTURES[session.challengeIndex] ?? null}
       getReadings={getReadings}
-      meter={
-        <StatusLine
-          text={t(`workLabs.lever.${torqueSign === 0 ? 'balanced' : tiltKey}`)}
-          color={torqueSign === 0 ? 'success' : 'text'}
-        />
-      }
+      meter={<LeverStatus state={state} />}
       controls={
         <>
           <LabButton

@@ -65,10 +65,16 @@ export function getLeverLayout(state: LeverState) {
   };
 }
 
-export function summarizeLever(state: LeverState) {
+export function getBalance(state: LeverState) {
   'worklet';
-  return {
-    load: state.load,
-    torqueSign: Math.sign(getNetTorqueNm(state)),
-  };
+  const torqueNm = getNetTorqueNm(state);
+  if (torqueNm === 0) {
+    return 'balanced';
+  }
+  return torqueNm > 0 ? 'rightDown' : 'leftDown';
+}
+
+export function summarizeLever({ load }: LeverState) {
+  'worklet';
+  return { load };
 }

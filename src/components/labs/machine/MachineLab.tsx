@@ -83,7 +83,7 @@ export function MachineLab({ session }: LabProps) {
         </>
       }
     >
-      <WorkGraph layout={layout} summary={summary} />
+      <WorkGraph state={state} layout={layout} summary={summary} />
       {machine === 'ramp' && (
         <Ramp
           lengthM={summary.rampLengthM}

@@ -1,13 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { COLORS, RADII } from '../../../config/theme';
-import { JAR_WEIGHT_N, MAX_RAMP_LENGTH_M } from '../../../domain/labs/machineModel';
+import {
+  JAR_WEIGHT_N,
+  MAX_RAMP_LENGTH_M,
+  type MachineState,
+} from '../../../domain/labs/machineModel';
+import { LiveValue } from '../frame/LiveValue';
 import { DottedDistance, ForceArrow } from '../stage/SegmentParts';
 import { StageBox, StagePanel } from '../stage/StageBox';
 import { StageLabel } from '../stage/StageLabel';
 import { WorkArea } from '../stage/WorkArea';
 import {
   CELL_SIZE,
+  countWorkBlocks,
   FORCE_CELL_N,
   getForceWidth,
   GRAPH_ORIGIN,
@@ -22,14 +29,15 @@ const FORCE_LABEL_CENTER = { x: 32, y: 176 };
 const BLOCKS_LABEL_CENTER = { x: 130, y: 176 };
 
 interface WorkGraphProps {
+  state: SharedValue<MachineState>;
   layout: { readonly value: ReturnType<typeof getMachineLayout> };
   summary: ReturnType<typeof summarizeMachine>;
 }
 
 /** The work done so far, inside the outline of a whole lift. A red line is the force limit. */
-export function WorkGraph({ layout, summary }: WorkGraphProps) {
+export function WorkGraph({ state, layout, summary }: WorkGraphProps) {
   const { t } = useTranslation();
-  const { effortN, fullDistanceM, maxForceN, blockCount } = summary;
+  const { effortN, fullDistanceM, maxForceN } = summary;
   return (
     <>
       <StagePanel at={PANEL_CENTER} width={168} height={148} />
@@ -62,11 +70,15 @@ export function WorkGraph({ layout, summary }: WorkGraphProps) {
       <DottedDistance layout={layout} part="graphDistance" />
       <StageLabel at={DISTANCE_LABEL_CENTER} text={t('labs.distance')} color="distance" />
       <StageLabel at={FORCE_LABEL_CENTER} text={t('labs.force')} color="force" />
-      <StageLabel
-        at={BLOCKS_LABEL_CENTER}
-        text={t('workLabs.hoist.blocks', { blockCount })}
-        color="work"
-      />
+      <LiveValue state={state} getValue={countWorkBlocks}>
+        {blockCount => (
+          <StageLabel
+            at={BLOCKS_LABEL_CENTER}
+            text={t('workLabs.hoist.blocks', { blockCount })}
+            color="work"
+          />
+        )}
+      </LiveValue>
     </>
   );
 }

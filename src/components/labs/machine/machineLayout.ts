@@ -142,6 +142,11 @@ export function getMachineLayout(state: MachineState) {
   };
 }
 
+export function countWorkBlocks(state: MachineState): number {
+  'worklet';
+  return Math.floor((getLiftFraction(state) * JAR_WEIGHT_N * DECK_HEIGHT_M) / FORCE_CELL_N);
+}
+
 export function summarizeMachine(state: MachineState) {
   'worklet';
   return {
@@ -152,7 +157,6 @@ export function summarizeMachine(state: MachineState) {
     maxForceN: state.maxForceN,
     isStraining: state.strainSec > 0,
     isTooHeavy: getEffortN(state) > state.maxForceN,
-    blockCount: Math.floor((getLiftFraction(state) * JAR_WEIGHT_N * DECK_HEIGHT_M) / FORCE_CELL_N),
     isLifted: getLiftFraction(state) === 1,
   };
 }
