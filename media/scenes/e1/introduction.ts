@@ -58,7 +58,7 @@ export const SAFETY: Chapter = {
       rules: [
         { text: '미끄러운 양말은 벗어요', mark: 'tick', fromSec: ruleSec },
         { text: '상자는 두 손으로 들어요', mark: 'tick', fromSec: ruleSec + 1.6 },
-        { text: '유리, 문, 가구 밀기 금지', mark: 'cross', fromSec: frame.getLineStart(2) },
+        { text: '유리, 문, 가구 밀기 금지', mark: 'prohibition', fromSec: frame.getLineStart(2) },
       ],
     });
   },

@@ -56,8 +56,8 @@ export const SAFETY: Chapter = {
       rules: [
         { text: '가위질은 어른이 해요', mark: 'tick', fromSec: 0.5 },
         { text: '모두 보안경을 써요', mark: 'tick', fromSec: gogglesSec - 0.6 },
-        { text: '컵 위로 얼굴 내밀지 마요', mark: 'cross', fromSec: gogglesSec + 0.6 },
-        { text: '고무 알레르기면 손대지 마요', mark: 'cross', fromSec: gogglesSec + 1.8 },
+        { text: '컵 위로 얼굴 내밀지 마요', mark: 'prohibition', fromSec: gogglesSec + 0.6 },
+        { text: '고무 알레르기면 손대지 마요', mark: 'prohibition', fromSec: gogglesSec + 1.8 },
       ],
     });
   },

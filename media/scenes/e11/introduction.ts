@@ -90,9 +90,9 @@ export const SAFETY: Chapter = {
     drawSafetyCard(frame, {
       adultRole: 'required',
       rules: [
-        { text: '실을 목에 대기', mark: 'cross', fromSec: 2.3 },
-        { text: '얼굴 가까이 대기', mark: 'cross', fromSec: 4 },
-        { text: '돌이나 쇠 넣기', mark: 'cross', fromSec: STONE_SEC },
+        { text: '실을 목에 대지 마요', mark: 'prohibition', fromSec: 2.3 },
+        { text: '얼굴 가까이 대지 마요', mark: 'prohibition', fromSec: 4 },
+        { text: '돌이나 쇠는 안 돼요', mark: 'prohibition', fromSec: STONE_SEC },
       ],
     });
   },

@@ -57,7 +57,7 @@ function drawRules(frame: Frame): void {
       { text: '도로, 차, 전깃줄은 멀리', mark: 'tick', fromSec: 0.5 },
       { text: '모두 보안경을 써요', mark: 'tick', fromSec: 1.1 },
       { text: '눈에 튀면 15분 씻어요', mark: 'tick', fromSec: 1.7 },
-      { text: '병 위로 숙이면 안 돼요', mark: 'cross', fromSec: 2.3 },
+      { text: '병 위로 숙이면 안 돼요', mark: 'prohibition', fromSec: 2.3 },
     ],
   });
 }

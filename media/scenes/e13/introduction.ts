@@ -77,10 +77,10 @@ export const SAFETY: Chapter = {
     drawSafetyCard(frame, {
       adultRole: 'required',
       rules: [
-        { text: '유리병 쓰기', mark: 'cross', fromSec: 2 },
+        { text: '유리병은 안 돼요', mark: 'prohibition', fromSec: 2 },
         { text: '꼭 잡고 흔들기', mark: 'tick', fromSec: gripSec },
-        { text: '단추 전지 꺼내기', mark: 'cross', fromSec: batterySec },
-        { text: '수은 온도계 쓰기', mark: 'cross', fromSec: batterySec + 1.4 },
+        { text: '단추 전지 꺼내지 마요', mark: 'prohibition', fromSec: batterySec },
+        { text: '수은 온도계는 안 돼요', mark: 'prohibition', fromSec: batterySec + 1.4 },
       ],
     });
   },

@@ -76,9 +76,9 @@ export const SAFETY: Chapter = {
     drawSafetyCard(frame, {
       adultRole: 'none',
       rules: [
-        { text: '얼음을 입에 넣지 않아요', mark: 'cross', fromSec: ruleSec },
+        { text: '얼음을 입에 넣지 않아요', mark: 'prohibition', fromSec: ruleSec },
         { text: '흘린 물은 바로 닦아요', mark: 'tick', fromSec: wipeSec },
-        { text: '소금, 드라이아이스 금지', mark: 'cross', fromSec: frame.getLineStart(2) },
+        { text: '소금, 드라이아이스 금지', mark: 'prohibition', fromSec: frame.getLineStart(2) },
       ],
     });
   },

@@ -51,7 +51,7 @@ export const SAFETY: Chapter = {
       adultRole: 'none',
       rules: [
         { text: '가방을 꼭 잡아요', mark: 'tick', fromSec: ruleSec },
-        { text: '의자에 올라서지 않아요', mark: 'cross', fromSec: ruleSec + 1.7 },
+        { text: '의자에 올라서지 않아요', mark: 'prohibition', fromSec: ruleSec + 1.7 },
       ],
     });
   },

@@ -79,8 +79,8 @@ export const SAFETY: Chapter = {
     drawSafetyCard(frame, {
       adultRole: 'none',
       rules: [
-        { text: '동전을 입에 넣지 않아요', mark: 'cross', fromSec: ruleSec },
-        { text: '자로 튕기지 않아요', mark: 'cross', fromSec: ruleSec + 1.8 },
+        { text: '동전을 입에 넣지 않아요', mark: 'prohibition', fromSec: ruleSec },
+        { text: '자로 튕기지 않아요', mark: 'prohibition', fromSec: ruleSec + 1.8 },
         { text: '동생에게서 멀리 둬요', mark: 'tick', fromSec: frame.getLineStart(2) },
       ],
     });

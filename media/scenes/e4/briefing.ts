@@ -64,8 +64,8 @@ function drawRules(frame: Frame): void {
     rules: [
       { text: '보안경 쓰고 장갑을 껴요', mark: 'tick', fromSec: 0.5 },
       { text: '병이 깨지면 음료는 버려요', mark: 'tick', fromSec: 1.1 },
-      { text: '병을 흔들면 안 돼요', mark: 'cross', fromSec: 1.7 },
-      { text: '유리 조각은 만지지 마요', mark: 'cross', fromSec: 2.3 },
+      { text: '병을 흔들면 안 돼요', mark: 'prohibition', fromSec: 1.7 },
+      { text: '유리 조각은 만지지 마요', mark: 'prohibition', fromSec: 2.3 },
     ],
   });
 }

@@ -92,7 +92,7 @@ export const SAFETY: Chapter = {
       rules: [
         { text: '바닥에서 실험해요', mark: 'tick', fromSec: 1.8 },
         { text: '고무줄은 얼굴에서 멀리', mark: 'tick', fromSec: bandSec },
-        { text: '알레르기면 만지지 않기', mark: 'cross', fromSec: frame.getLineStart(2) },
+        { text: '알레르기면 만지지 않기', mark: 'prohibition', fromSec: frame.getLineStart(2) },
       ],
     });
   },

@@ -58,8 +58,8 @@ export const SAFETY: Chapter = {
       rules: [
         { text: '모두 장갑을 껴요', mark: 'tick', fromSec: 0.5 },
         { text: '막대 사이 20 cm면 멈춰요', mark: 'tick', fromSec: 1.7 },
-        { text: '줄을 목, 몸에 감지 마요', mark: 'cross', fromSec: warningSec },
-        { text: '확 당기거나 놓지 마요', mark: 'cross', fromSec: warningSec + 1 },
+        { text: '줄을 목, 몸에 감지 마요', mark: 'prohibition', fromSec: warningSec },
+        { text: '확 당기거나 놓지 마요', mark: 'prohibition', fromSec: warningSec + 1 },
       ],
     });
   },

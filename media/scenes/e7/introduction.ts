@@ -76,7 +76,11 @@ export const SAFETY: Chapter = {
     });
     drawSafetyCard(frame, {
       adultRole: 'none',
-      rules: RULES.map(({ text }, index) => ({ text, mark: 'cross', fromSec: 0.8 + 0.5 * index })),
+      rules: RULES.map(({ text }, index) => ({
+        text,
+        mark: 'prohibition',
+        fromSec: 0.8 + 0.5 * index,
+      })),
     });
   },
 };

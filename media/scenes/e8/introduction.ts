@@ -64,9 +64,9 @@ export const SAFETY: Chapter = {
       adultRole: 'required',
       toSec: probeSec,
       rules: [
-        { text: '해를 바라보지 않아요', mark: 'cross', fromSec: sunSec },
-        { text: '돋보기를 쓰지 않아요', mark: 'cross', fromSec: sunSec + 1.6 },
-        { text: '창밖, 난간에 두지 않아요', mark: 'cross', fromSec: frame.getLineStart(2) },
+        { text: '해를 바라보지 않아요', mark: 'prohibition', fromSec: sunSec },
+        { text: '돋보기를 쓰지 않아요', mark: 'prohibition', fromSec: sunSec + 1.6 },
+        { text: '창밖, 난간에 두지 않아요', mark: 'prohibition', fromSec: frame.getLineStart(2) },
       ],
     });
     drawSafetyCard(frame, {
@@ -74,8 +74,8 @@ export const SAFETY: Chapter = {
       fromSec: probeSec,
       rules: [
         { text: '온도계는 어른이 다뤄요', mark: 'tick', fromSec: probeSec },
-        { text: '수은 온도계는 안 돼요', mark: 'cross', fromSec: probeSec + 1.4 },
-        { text: '단추 전지를 꺼내지 않아요', mark: 'cross', fromSec: frame.getLineStart(4) },
+        { text: '수은 온도계는 안 돼요', mark: 'prohibition', fromSec: probeSec + 1.4 },
+        { text: '단추 전지를 꺼내지 않아요', mark: 'prohibition', fromSec: frame.getLineStart(4) },
       ],
     });
   },

@@ -94,7 +94,7 @@ export const SAFETY: Chapter = {
     drawSafetyCard(frame, {
       adultRole: 'none',
       rules: [
-        { text: '구슬을 입에 넣지 않아요', mark: 'cross', fromSec: 1 },
+        { text: '구슬을 입에 넣지 않아요', mark: 'prohibition', fromSec: 1 },
         { text: '구슬은 동생에게서 멀리', mark: 'tick', fromSec: 1.6 },
         { text: '굴러가면 바로 주워요', mark: 'tick', fromSec: 2.2 },
       ],

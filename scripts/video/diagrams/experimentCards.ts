@@ -38,8 +38,8 @@ export function drawExperimentTag(frame: Frame, isLarge: boolean): void {
 
 export interface SafetyCardOptions extends Visibility {
   adultRole: AdultRole;
-  /** At most four one-line rules. A `cross` rule is a prohibition. */
-  rules: readonly { text: string; mark: 'tick' | 'cross'; fromSec: number }[];
+  /** At most four one-line rules. */
+  rules: readonly { text: string; mark: 'tick' | 'prohibition'; fromSec: number }[];
 }
 
 /** Draws the safety rules at the right of the screen, which leaves the left for the cast. */

@@ -9,7 +9,12 @@ import { drawOverlay, getPopScale, type OverlayVisibility, type Visibility } fro
 export const SCREEN_MARGIN = 24;
 export const HEADLINE_POSITION = { x: FRAME_WIDTH / 2, y: 76 };
 export const HEADLINE_FONT_SIZE = 62;
-const BADGE_PATHS = { tick: 'M-24 2L-7 20L25 -18', cross: 'M-19 -19L19 19M19 -19L-19 19' };
+const MARK_PATHS = {
+  tick: 'M-24 2L-7 20L25 -18',
+  cross: 'M-19 -19L19 19M19 -19L-19 19',
+  // A no-entry bar. A cross means "false" in the quizzes, and would seem to negate a safety rule.
+  prohibition: 'M-26 0H26',
+};
 
 export interface LabelOptions extends Point, Omit<PillOptions, 'x' | 'y'>, OverlayVisibility {
   /** The scene point to which a leader line runs. */
@@ -64,10 +69,10 @@ export function drawSlowMotionTag(frame: Frame, visibility: Visibility = {}): vo
 }
 
 export interface BadgeOptions extends Point, OverlayVisibility {
-  mark: keyof typeof BADGE_PATHS;
+  mark: keyof typeof MARK_PATHS;
 }
 
-/** Draws a tick or a cross under the current transform. Scenes normally use `drawBadge`. */
+/** Draws a mark under the current transform. Scenes normally use `drawBadge`. */
 export function drawMark(
   frame: Frame,
   mark: BadgeOptions['mark'],
@@ -76,7 +81,7 @@ export function drawMark(
   const color = mark === 'tick' ? '#35B44A' : '#F5504E';
   const markup = `<g data-clay="matte 8"><circle r="56" fill="#FFFFFF"/></g>
     <g data-clay="gloss 30"><circle r="48" fill="${color}"/></g>
-    <g data-clay="soft 6"><path d="${BADGE_PATHS[mark]}" fill="none" stroke="#FFFFFF"
+    <g data-clay="soft 6"><path d="${MARK_PATHS[mark]}" fill="none" stroke="#FFFFFF"
       stroke-width="15" stroke-linecap="round" stroke-linejoin="round"/></g>`;
   drawClay(frame.context, markup, placement);
 }
