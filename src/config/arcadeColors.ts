@@ -7,6 +7,7 @@ export const CANDY_TOSS_COLORS = {
 export const BALLOON_COLORS = {
   /** Tints every second wind layer. */
   windBand: '#FFFFFF24',
+  windStreak: '#FFFFFFB3',
   layerBoundary: '#FFFFFF8C',
   shadow: '#2B2A5A38',
 } as const;

@@ -16,3 +16,11 @@ export function getWind(config: BalloonConfig, layerIndex: number, timeSec: numb
   const gust = (config.gustFraction ?? 0) * getWave(timeSec, GUST_PERIOD_SEC);
   return config.windLayers[layerIndex]!.wind * (1 + gust);
 }
+
+/** Returns how far the gusts have carried the air beyond the mean wind, in metres. */
+export function getGustTravel(config: BalloonConfig, layerIndex: number, timeSec: number): number {
+  'worklet';
+  const amplitude = config.windLayers[layerIndex]!.wind * (config.gustFraction ?? 0);
+  const radPerSec = (2 * Math.PI) / GUST_PERIOD_SEC;
+  return (amplitude * (1 - Math.cos(radPerSec * timeSec))) / radPerSec;
+}

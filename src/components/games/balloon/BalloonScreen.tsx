@@ -66,6 +66,7 @@ export function BalloonScreen({ route }: ScreenProps<'Balloon'>) {
       game="balloon"
       levelIndex={levelIndex}
       background={`games/balloon/${config.scenery}-sky`}
+      resultBackground={config.scenery === 'snow' ? undefined : 'backgrounds/dusk'}
       hasDarkScene={config.scenery === 'snow'}
       pause={pause}
       outcome={getOutcome()}

@@ -6,8 +6,6 @@ import { TileRow } from '../shared/TileRow';
 import type { BalloonPieceProps } from './pieceProps';
 
 const TILE_WIDTH = 16;
-const NIGHT_CLOUD_OPACITY = 0.16;
-const DAY_CLOUD_OPACITY = 0.8;
 
 interface ParallaxLayerProps extends BalloonPieceProps {
   image: ImageName;
@@ -16,10 +14,9 @@ interface ParallaxLayerProps extends BalloonPieceProps {
   height: number;
   /** The layer's speed as a fraction of the ground's. */
   speedFraction: number;
-  opacity?: number;
 }
 
-function ParallaxLayer({ motion, viewport, speedFraction, opacity, ...layer }: ParallaxLayerProps) {
+function ParallaxLayer({ motion, viewport, speedFraction, ...layer }: ParallaxLayerProps) {
   const { flight } = motion;
   const { scale, origin, width } = viewport;
   const scrollStyle = useAnimatedStyle(() => ({
@@ -31,7 +28,7 @@ function ParallaxLayer({ motion, viewport, speedFraction, opacity, ...layer }: P
     height: layer.height * scale,
   };
   return (
-    <Animated.View style={[styles.layer, box, { opacity }, scrollStyle]}>
+    <Animated.View style={[styles.layer, box, scrollStyle]}>
       <TileRow
         image={layer.image}
         tileWidth={TILE_WIDTH * scale}
@@ -47,14 +44,15 @@ export const Scenery = memo(function SceneryView(props: BalloonPieceProps) {
   const { scenery } = props.config;
   return (
     <>
-      <ParallaxLayer
-        {...props}
-        image="games/balloon/clouds"
-        top={11}
-        height={6}
-        speedFraction={0.1}
-        opacity={scenery === 'snow' ? NIGHT_CLOUD_OPACITY : DAY_CLOUD_OPACITY}
-      />
+      {scenery !== 'snow' && (
+        <ParallaxLayer
+          {...props}
+          image="games/balloon/clouds"
+          top={11}
+          height={6}
+          speedFraction={0.1}
+        />
+      )}
       <ParallaxLayer
         {...props}
         image={`games/balloon/${scenery}-far`}

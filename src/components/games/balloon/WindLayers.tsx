@@ -5,13 +5,12 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { BALLOON_COLORS } from '../../../config/arcadeColors';
 import { COLORS, RADII, SPACING } from '../../../config/theme';
 import { SKY_HEIGHT } from '../../../domain/balloon/flight';
-import { getWind } from '../../../domain/balloon/wind';
+import { getGustTravel } from '../../../domain/balloon/wind';
 import type { BalloonPieceProps } from './pieceProps';
 import { WindArrows } from './WindArrows';
 
 /** In metres. The streaks' pattern repeats every `period`. */
 const STREAKS = { lowestAltitude: 2.4, rowSpacing: 0.95, length: 1.2, period: 9 };
-const STREAK_OPACITY = 0.65;
 /** Streaks at the true wind speed would stand still beside a balloon that drifts with them. */
 const STREAK_SPEED_FACTOR = 2.6;
 /** The golden ratio spreads the streaks without a visible pattern. */
@@ -31,7 +30,7 @@ function getStreakPoints(bottom: number, top: number, width: number) {
     .filter(({ x, y }) => x > -STREAKS.period - STREAKS.length && y >= bottom && y < top);
 }
 
-/** All streaks of a layer move as one view. They brighten in a gust. */
+/** All streaks of a layer move as one view. They surge in a gust. */
 function WindLayer({ config, motion, viewport, layerIndex }: WindLayerProps) {
   const { flight, clockSec } = motion;
   const { scale, origin, width } = viewport;
@@ -41,9 +40,9 @@ function WindLayer({ config, motion, viewport, layerIndex }: WindLayerProps) {
 
   const driftStyle = useAnimatedStyle(() => {
     const { x, timeSec } = flight.value;
-    const periodCount = (wind * STREAK_SPEED_FACTOR * clockSec.value - x) / STREAKS.period;
+    const airTravel = wind * clockSec.value + getGustTravel(config, layerIndex, timeSec);
+    const periodCount = (airTravel * STREAK_SPEED_FACTOR - x) / STREAKS.period;
     return {
-      opacity: Math.min(1, (STREAK_OPACITY * getWind(config, layerIndex, timeSec)) / wind),
       transform: [{ translateX: (periodCount - Math.floor(periodCount)) * STREAKS.period * scale }],
     };
   });
@@ -82,7 +81,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     height: 3.5,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.surface,
+    backgroundColor: BALLOON_COLORS.windStreak,
   },
   band: {
     position: 'absolute',

@@ -4,7 +4,7 @@ import { applyLevelScore } from '../../../domain/gameProgress';
 import type { GamePause } from '../../../hooks/useGamePause';
 import { useGameProgress } from '../../../hooks/useGameProgress';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
-import type { LevelGame } from '../../../types/content';
+import type { ImageName, LevelGame } from '../../../types/content';
 import { RoundButton } from '../../common/RoundButton';
 import { Screen, type ScreenLayoutProps } from '../../common/Screen';
 import { TopBar } from '../../common/TopBar';
@@ -22,6 +22,8 @@ interface LevelScreenProps extends Omit<ScreenLayoutProps, 'topBar' | 'layout'> 
   /** Holds the result back while the game shows its own reaction or a replay. */
   isResultHidden?: boolean;
   resultActions?: ReactNode;
+  /** For a game whose `background` is bare without the board. */
+  resultBackground?: ImageName;
   onRetry: () => void;
 }
 
@@ -34,6 +36,7 @@ export function LevelScreen({
   outcome,
   isResultHidden = false,
   resultActions,
+  resultBackground,
   onRetry,
   overlay,
   ...screenProps
@@ -79,7 +82,7 @@ export function LevelScreen({
               game={game}
               levelIndex={levelIndex}
               outcome={outcome}
-              background={screenProps.background}
+              background={resultBackground ?? screenProps.background}
               onRetry={handleRetry}
             >
               {resultActions}
