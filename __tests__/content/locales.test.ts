@@ -1,5 +1,5 @@
-import en from '../../src/i18n/locales/en';
-import ko from '../../src/i18n/locales/ko';
+import en from '../../src/i18n/locales/en.json';
+import ko from '../../src/i18n/locales/ko.json';
 
 /** Returns one line for each string: its key and its interpolation variables. */
 function listSignatures(node: object, prefix = ''): string[] {

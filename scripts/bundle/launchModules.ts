@@ -5,7 +5,7 @@ const LAUNCH_ENTRY_PATHS = ['index.js', 'src/components/home/HomeScreen.tsx'];
 
 /** Games, labs, the video player, crypto and the glossary. */
 const DEFERRED_MODULE_PATTERN =
-  /games\/|gameLevels|toolPuzzle\/|candyToss\/|balloon\/|labs\/|player\/|glossary(?!\.json)|^(planck|react-native-video|react-native-quick-crypto|es-hangul)/;
+  /games\/|gameLevels|toolPuzzle\/|candyToss\/|balloon\/|labs\/|player\/|glossary|^(planck|react-native-video|react-native-quick-crypto|es-hangul)/;
 
 /**
  * Returns the app files and packages that `import` statements reach from the entry point and Home.

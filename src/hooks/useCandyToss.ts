@@ -5,11 +5,11 @@ import { getShotPhase, WIND_UP_SEC, type ShotPhase } from '../domain/candyToss/c
 import { simulateShot, TRY_COUNT } from '../domain/candyToss/shot';
 import type { Aim, Shot, ShotResult, TossConfig } from '../domain/candyToss/types';
 import { TIME_STEP_SEC } from '../domain/timeStep';
-import type { SoundName } from '../services/feedback';
+import type { SoundEffectName } from '../services/feedback';
 import { useFeedback } from './useFeedback';
 import { useFixedStepLoop } from './useFixedStepLoop';
 
-const LANDING_SOUNDS: Record<ShotResult, SoundName> = {
+const LANDING_SOUNDS: Record<ShotResult, SoundEffectName> = {
   hit: 'correct',
   short: 'bounce',
   long: 'bounce',

@@ -1,6 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
-import en from './locales/en';
-import ko from './locales/ko';
+import en from './locales/en.json';
+import ko from './locales/ko.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { RouteName, ScreenProps } from './routes';
 
-type ScreenLoaders = { [Name in RouteName]?: () => ComponentType<ScreenProps<Name>> };
+type ScreenLoaders = { [Name in RouteName]: () => ComponentType<ScreenProps<Name>> };
 
 /** A screen's modules are evaluated when it first opens, which keeps them out of the launch. */
 export const SCREEN_LOADERS: ScreenLoaders = {
