@@ -31,10 +31,11 @@ export interface ScreenLayoutProps {
 }
 
 export function Screen(props: ScreenLayoutProps) {
-  const { layout = 'scroll', topBar, footer, isImmersive = false } = props;
+  const { layout = 'scroll', topBar, isImmersive = false } = props;
   // The scene and the top bar answer a tap at once. The content follows during the transition.
   const isContentMounted = useDeferredValue(true, false);
   const children = isContentMounted && props.children;
+  const footer = isContentMounted && props.footer;
   const isFocused = useIsFocused();
   const { insets, contentWidth } = useScreenGeometry();
   const column = { width: contentWidth, alignSelf: 'center' } as const;

@@ -12,8 +12,7 @@ const MAX_TRAIL_WIDTH = 460;
 /** Keeps the sky picture's upper edge at or above the top of the screen. */
 const MAX_HORIZON_FRACTION = 0.56;
 
-interface TrailScreenProps {
-  topBar: ReactNode;
+interface TrailProps {
   /** Stands at the horizon, where the trail starts. */
   header: ReactNode;
   stopCount: number;
@@ -26,16 +25,7 @@ interface TrailScreenProps {
   renderStop: (index: number, stopX: number) => ReactNode;
 }
 
-/** A scrolling landscape with stops along a winding trail. */
-export function TrailScreen({
-  topBar,
-  header,
-  stopCount,
-  rowHeight,
-  currentIndex,
-  getStopX,
-  renderStop,
-}: TrailScreenProps) {
+function Trail({ header, stopCount, rowHeight, currentIndex, getStopX, renderStop }: TrailProps) {
   const { width, height, insets, contentWidth } = useScreenGeometry();
   const scrollViewRef = useRef<ScrollView>(null);
   const columnWidth = Math.min(contentWidth, MAX_TRAIL_WIDTH);
@@ -59,38 +49,45 @@ export function TrailScreen({
 
   const column = { left: columnLeft, width: columnWidth };
   return (
+    <ScrollView
+      ref={scrollViewRef}
+      bounces={false}
+      showsVerticalScrollIndicator={false}
+      onContentSizeChange={scrollToCurrentStop}
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={{ height: contentHeight }}
+    >
+      <TrailScenery
+        width={width}
+        height={contentHeight}
+        horizonY={Math.min(rowsTop - SPACING.lg, width * MAX_HORIZON_FRACTION)}
+        waypoints={stops.map(({ x, y }) => ({ x: columnLeft + x, y }))}
+      />
+      <View style={[styles.row, column, { top: headerTop, height: HEADER_HEIGHT }]}>{header}</View>
+      {stops.map(({ x, y }, index) => (
+        <View
+          key={index}
+          style={[styles.row, column, { top: y - rowHeight / 2, height: rowHeight }]}
+        >
+          {renderStop(index, x)}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+interface TrailScreenProps extends TrailProps {
+  topBar: ReactNode;
+}
+
+/** A scrolling landscape with stops along a winding trail. */
+export function TrailScreen({ topBar, ...trailProps }: TrailScreenProps) {
+  return (
     <Screen
       background="backgrounds/hills-middle"
       layout="none"
       topBar={topBar}
-      underlay={
-        <ScrollView
-          ref={scrollViewRef}
-          bounces={false}
-          showsVerticalScrollIndicator={false}
-          onContentSizeChange={scrollToCurrentStop}
-          style={StyleSheet.absoluteFill}
-          contentContainerStyle={{ height: contentHeight }}
-        >
-          <TrailScenery
-            width={width}
-            height={contentHeight}
-            horizonY={Math.min(rowsTop - SPACING.lg, width * MAX_HORIZON_FRACTION)}
-            waypoints={stops.map(({ x, y }) => ({ x: columnLeft + x, y }))}
-          />
-          <View style={[styles.row, column, { top: headerTop, height: HEADER_HEIGHT }]}>
-            {header}
-          </View>
-          {stops.map(({ x, y }, index) => (
-            <View
-              key={index}
-              style={[styles.row, column, { top: y - rowHeight / 2, height: rowHeight }]}
-            >
-              {renderStop(index, x)}
-            </View>
-          ))}
-        </ScrollView>
-      }
+      underlay={<Trail {...trailProps} />}
     />
   );
 }

@@ -34,26 +34,26 @@ export function ExperimentsScreen({ route, navigation }: ScreenProps<'Experiment
       background="backgrounds/laboratory"
       layout="bleed"
       topBar={
-        <View style={styles.header}>
-          <TopBar title={t('home.experiments')}>
-            <Pill
-              accessible
-              role="img"
-              accessibilityLabel={`${t('experiments.watched')} ${counterText}`}
-              style={styles.counter}
-            >
-              {!isNarrow && <Badge kind="tick" size={26} />}
-              <Typography variant="label">{counterText}</Typography>
-            </Pill>
-          </TopBar>
-          <ChipRow
-            options={filterOptions}
-            selectedValue={topicId}
-            onSelect={value => navigation.setParams({ topicId: value })}
-          />
-        </View>
+        <TopBar title={t('home.experiments')}>
+          <Pill
+            accessible
+            role="img"
+            accessibilityLabel={`${t('experiments.watched')} ${counterText}`}
+            style={styles.counter}
+          >
+            {!isNarrow && <Badge kind="tick" size={26} />}
+            <Typography variant="label">{counterText}</Typography>
+          </Pill>
+        </TopBar>
       }
     >
+      <View style={[styles.filter, { width: contentWidth }]}>
+        <ChipRow
+          options={filterOptions}
+          selectedValue={topicId}
+          onSelect={value => navigation.setParams({ topicId: value })}
+        />
+      </View>
       <FlashList
         // A new filter starts a new list, at its top.
         key={topicId}
@@ -78,7 +78,7 @@ export function ExperimentsScreen({ route, navigation }: ScreenProps<'Experiment
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md },
+  filter: { zIndex: 1, alignSelf: 'center', paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   counter: { paddingHorizontal: SPACING.sm },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingVertical: CELL_PADDING + 1 },
 });

@@ -1,6 +1,11 @@
 import type { ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useLabSession } from '../../hooks/useLabSession';
 import type { ScreenProps } from '../../navigation/routes';
+import { RoundButton } from '../common/RoundButton';
+import { Screen } from '../common/Screen';
+import { TopBar } from '../common/TopBar';
+import { Confetti } from '../feedback/Confetti';
 import type { LabProps } from './frame/LabFrame';
 
 /** Opening one lab evaluates the modules of no other. */
@@ -15,9 +20,31 @@ const LAB_LOADERS: Record<string, () => ComponentType<LabProps>> = {
   t8: () => require('./chain/ChainLab').ChainLab,
 };
 
-export function LabScreen({ route }: ScreenProps<'Lab'>) {
-  const { topicId } = route.params;
-  const session = useLabSession(topicId);
-  const LabView = LAB_LOADERS[topicId]!();
+function LabContent({ session }: LabProps) {
+  const LabView = LAB_LOADERS[session.lab.topicId]!();
   return <LabView session={session} />;
+}
+
+export function LabScreen({ route }: ScreenProps<'Lab'>) {
+  const { t } = useTranslation();
+  const session = useLabSession(route.params.topicId);
+  return (
+    <Screen
+      background={session.lab.scene}
+      layout="bleed"
+      overlay={session.isCelebrating && <Confetti />}
+      topBar={
+        <TopBar title={session.lab.title}>
+          <RoundButton
+            icon="refresh"
+            accessibilityLabel={t('labs.reset')}
+            disabled={session.isCelebrating}
+            onPress={session.resetStage}
+          />
+        </TopBar>
+      }
+    >
+      <LabContent session={session} />
+    </Screen>
+  );
 }

@@ -1,3 +1,4 @@
+import type { ImageName } from '../../types/content';
 import labs from './labs.json';
 import sortingItems from './sortingItems.json';
 
@@ -11,11 +12,12 @@ interface LabChallenge {
 export interface Lab {
   topicId: string;
   title: string;
+  scene: ImageName;
   freePlayPrompt: string;
   challenges: LabChallenge[];
 }
 
-export const LABS: readonly Lab[] = labs;
+export const LABS = labs as readonly Lab[];
 export const SORTING_ITEM_TEXTS = sortingItems;
 
 export function getLab(topicId: string): Lab {

@@ -39,7 +39,6 @@ export function ChainLab({ session }: LabProps) {
   return (
     <LabFrame
       session={session}
-      scene="labs/scenes/village"
       gesture={chain.source ? null : DRAG_GESTURE}
       getReadings={() => formatChainReadings(t, chain)}
       meter={<StatusLine text={formatChainStatus(t, summary)} />}

@@ -63,7 +63,6 @@ export function CrateLab({ session }: LabProps) {
   return (
     <LabFrame
       session={session}
-      scene="labs/scenes/meadow"
       gesture={GESTURES[session.challengeIndex] ?? null}
       getReadings={getReadings}
       meter={

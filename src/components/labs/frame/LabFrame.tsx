@@ -1,15 +1,9 @@
-import { memo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../../config/theme';
 import type { LabSession } from '../../../hooks/useLabSession';
 import { useScreenGeometry } from '../../../hooks/useScreenGeometry';
-import type { ImageName } from '../../../types/content';
 import { Card } from '../../common/Card';
-import { RoundButton } from '../../common/RoundButton';
-import { Screen } from '../../common/Screen';
-import { TopBar } from '../../common/TopBar';
-import { Confetti } from '../../feedback/Confetti';
 import type { Segment } from '../stage/stageGeometry';
 import { ChallengeSpeech } from './ChallengeSpeech';
 import { LabToolbar } from './LabToolbar';
@@ -24,7 +18,6 @@ export interface LabProps {
 }
 
 interface LabFrameProps extends LabProps {
-  scene: ImageName;
   /** The stroke of the demonstration hand for the current challenge, or null for none. */
   gesture: Segment | null;
   /** The live result, above the controls. */
@@ -36,23 +29,9 @@ interface LabFrameProps extends LabProps {
   children: ReactNode;
 }
 
-const LabTopBar = memo(function LabTopBarView({ session }: LabProps) {
-  const { t } = useTranslation();
-  return (
-    <TopBar title={session.lab.title}>
-      <RoundButton
-        icon="refresh"
-        accessibilityLabel={t('labs.reset')}
-        disabled={session.isCelebrating}
-        onPress={session.resetStage}
-      />
-    </TopBar>
-  );
-});
-
 /** The speech and the controls keep their height, so the stage never moves under a finger. */
 export function LabFrame(props: LabFrameProps) {
-  const { session, scene } = props;
+  const { session } = props;
   const { isCelebrating } = session;
   const { width, height, insets, isCompact } = useScreenGeometry();
   const [areReadingsShown, setAreReadingsShown] = useState(false);
@@ -87,29 +66,25 @@ export function LabFrame(props: LabFrameProps) {
   );
 
   return (
-    <Screen
-      background={scene}
-      layout="bleed"
-      overlay={isCelebrating && <Confetti />}
-      topBar={<LabTopBar session={session} />}
+    <View
+      style={[
+        styles.body,
+        isLandscape && styles.landscapeBody,
+        { paddingBottom: Math.max(insets.bottom, SPACING.sm) },
+      ]}
     >
-      <View
-        style={[
-          styles.body,
-          isLandscape && styles.landscapeBody,
-          { paddingBottom: Math.max(insets.bottom, SPACING.sm) },
-        ]}
+      {!isLandscape && speech}
+      <Stage
+        scene={session.lab.scene}
+        gesture={session.demonstration.isVisible ? props.gesture : null}
       >
-        {!isLandscape && speech}
-        <Stage scene={scene} gesture={session.demonstration.isVisible ? props.gesture : null}>
-          {props.children}
-        </Stage>
-        <View style={isLandscape && styles.sidePanel}>
-          {isLandscape && speech}
-          {panel}
-        </View>
+        {props.children}
+      </Stage>
+      <View style={isLandscape && styles.sidePanel}>
+        {isLandscape && speech}
+        {panel}
       </View>
-    </Screen>
+    </View>
   );
 }
 

@@ -105,7 +105,6 @@ export function HoistLab({ session }: LabProps) {
   return (
     <LabFrame
       session={session}
-      scene="labs/scenes/orchard"
       gesture={session.challengeIndex === 0 ? BASKET_GESTURE : CORNER_GESTURE}
       getReadings={getReadings}
       meter={

@@ -81,7 +81,6 @@ export function LeverLab({ session }: LabProps) {
   return (
     <LabFrame
       session={session}
-      scene="labs/scenes/playground"
       gesture={GESTURES[session.challengeIndex] ?? null}
       getReadings={getReadings}
       meter={<LeverStatus state={state} />}

@@ -58,7 +58,6 @@ export function MachineLab({ session }: LabProps) {
   return (
     <LabFrame
       session={session}
-      scene="labs/scenes/forest"
       gesture={GESTURES[session.challengeIndex] ?? null}
       getReadings={getReadings}
       meter={<StatusLine text={status} color={isTooHeavy ? 'force' : 'text'} />}

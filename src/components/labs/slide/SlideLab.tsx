@@ -60,7 +60,6 @@ export function SlideLab({ session }: LabProps) {
   return (
     <LabFrame
       session={session}
-      scene="labs/scenes/lane"
       gesture={GESTURE}
       getReadings={getReadings}
       meter={<MotionBlocks layout={layout} capacity={HEAVY_MASS_KG * MAX_LEVEL} />}

@@ -48,7 +48,6 @@ export function SortingLab({ session }: LabProps) {
   return (
     <LabFrame
       session={session}
-      scene="labs/scenes/fair"
       gesture={GESTURE}
       getReadings={() => texts?.reading ?? t('energyLabs.sorting.readings')}
       meter={<StatusLine text={getStatus()} color={OUTCOME_COLORS[outcome]} />}

@@ -66,7 +66,6 @@ export function TrackLab({ session }: LabProps) {
   return (
     <LabFrame
       session={session}
-      scene="labs/scenes/park"
       gesture={canChangeFriction ? FRICTION_GESTURE : knobGesture}
       getReadings={getReadings}
       meter={<MotionBlocks layout={layout} capacity={MAX_TRACK_HEIGHT_M} />}
