@@ -31,6 +31,8 @@ const createPhoneProject = platform => ({
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the run time on two.
+  maxWorkers: '100%',
   projects: [
     createPhoneProject('ios'),
     createPhoneProject('android'),

@@ -12,6 +12,9 @@ const MAX_TRAIL_WIDTH = 460;
 /** Keeps the sky picture's upper edge at or above the top of the screen. */
 const MAX_HORIZON_FRACTION = 0.56;
 
+/** The height on the screen to which the lower edge of the current stop scrolls. */
+const CURRENT_STOP_FRACTION = 0.65;
+
 interface TrailProps {
   /** Stands at the horizon, where the trail starts. */
   header: ReactNode;
@@ -40,7 +43,12 @@ function Trail({ header, stopCount, rowHeight, currentIndex, getStopX, renderSto
     x: getStopX(index, columnWidth),
     y: rowsTop + (index + 0.5) * rowHeight,
   }));
-  const scrollOffset = Math.max(0, rowsTop + (currentIndex + 0.5) * rowHeight - height * 0.6);
+  const currentBottom = rowsTop + (currentIndex + 1) * rowHeight;
+  // The header is either wholly visible or scrolled away, never under the top bar.
+  const scrollOffset =
+    currentBottom <= height - insets.bottom
+      ? 0
+      : Math.max(rowsTop, currentBottom - height * CURRENT_STOP_FRACTION);
 
   function scrollToCurrentStop() {
     scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../../../config/theme';
+import { SPACING } from '../../../config/theme';
 import { LEVEL_GAMES } from '../../../content/games';
 import { getStarCount } from '../../../domain/quizScoring';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -45,7 +45,6 @@ export function LevelResult(props: LevelResultProps) {
     <View role="dialog" aria-modal style={StyleSheet.absoluteFill}>
       <Entrance effect="fade" style={StyleSheet.absoluteFill}>
         <SceneBackground name={background} />
-        <View style={styles.scrim} />
       </Entrance>
       <ScrollView contentContainerStyle={[styles.content, padding]}>
         <Entrance style={styles.column}>
@@ -103,7 +102,6 @@ export function LevelResult(props: LevelResultProps) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.scrimLight },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.xl },
   column: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: SPACING.sm + 2 },
   row: { flexDirection: 'row', gap: SPACING.sm + 2 },
