@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { getPackListItems } from '../packs/packListItems';
 import { useAppContext } from './useAppContext';
@@ -10,7 +10,8 @@ export function usePackList() {
   const { packManager } = useAppContext();
   const state = useStore(packManager.state);
   const records = useDocument('contentPacks');
-  const isScreenActive = useIsScreenActive();
+  // False at first, so that the request starts after the screen's first frame.
+  const isScreenActive = useDeferredValue(useIsScreenActive(), false);
 
   useEffect(() => {
     if (isScreenActive) {

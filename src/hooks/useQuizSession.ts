@@ -16,13 +16,20 @@ interface QuizSessionOptions {
   drawQuestions: () => QuizQuestion[];
   /** Runs once for each question. */
   onAnswer?: (question: QuizQuestion, isCorrect: boolean) => void;
+  /** Runs once, when the last question is answered. */
+  onLastAnswer?: (session: QuizSession) => void;
   /** Runs once, when the last explanation is dismissed. */
   onFinish: (session: QuizSession) => void;
 }
 
 export type QuizController = ReturnType<typeof useQuizSession>;
 
-export function useQuizSession({ drawQuestions, onAnswer, onFinish }: QuizSessionOptions) {
+export function useQuizSession({
+  drawQuestions,
+  onAnswer,
+  onLastAnswer,
+  onFinish,
+}: QuizSessionOptions) {
   const playFeedback = useFeedback();
   const [session, setSession] = useState(() => createQuizSession(drawQuestions()));
   // Two taps can arrive before a render, so the handlers compare against this instead of the state.
@@ -30,23 +37,28 @@ export function useQuizSession({ drawQuestions, onAnswer, onFinish }: QuizSessio
   const { questionIndex } = session;
   const question = session.questions[questionIndex]!;
 
-  /** Returns false when the action changes nothing. */
-  function applyAction(action: QuizAction): boolean {
+  /** Returns the new session, or null when the action changes nothing. */
+  function applyAction(action: QuizAction): QuizSession | null {
     const latest = latestSessionRef.current;
     const next = latest && reduceQuizSession(latest, action);
     if (!next || next === latest) {
-      return false;
+      return null;
     }
     latestSessionRef.current = next;
     setSession(next);
-    return true;
+    return next;
   }
 
   function submitAnswer(answer: QuizAnswer): void {
-    if (applyAction({ type: 'answer', questionIndex, answer })) {
-      const isCorrect = isCorrectAnswer(question, answer);
-      playFeedback(isCorrect ? 'correct' : 'wrong');
-      onAnswer?.(question, isCorrect);
+    const answered = applyAction({ type: 'answer', questionIndex, answer });
+    if (!answered) {
+      return;
+    }
+    const isCorrect = isCorrectAnswer(question, answer);
+    playFeedback(isCorrect ? 'correct' : 'wrong');
+    onAnswer?.(question, isCorrect);
+    if (isLastQuestion(answered)) {
+      onLastAnswer?.(answered);
     }
   }
 

@@ -20,6 +20,15 @@ function renderQuiz(type: QuizType, documents: Partial<Documents> = {}, readyPac
   });
 }
 
+/** Leaves the last explanation open. */
+async function answerAllQuestions() {
+  for (let index = 0; index < 4; index++) {
+    await answerQuestion(true);
+    await pressButton('Next question');
+  }
+  await answerQuestion(true);
+}
+
 describe('a topic quiz', () => {
   test('four of five scores 80 and becomes the best score', async () => {
     await renderQuiz('ox');
@@ -40,17 +49,23 @@ describe('a topic quiz', () => {
 
   test('a double tap on the last button records one attempt', async () => {
     await renderQuiz('ox');
-    for (let index = 0; index < 4; index++) {
-      await answerQuestion(true);
-      await pressButton('Next question');
-    }
-    await answerQuestion(true);
+    await answerAllQuestions();
     const button = screen.getByRole('button', { name: 'See the result' });
 
     act(() => [1, 2].forEach(() => fireEvent.press(button)));
     await advanceTime(1);
 
     expect((await readStoredDocuments()).quizAttempts).toHaveLength(1);
+  });
+
+  test('leaving during the last explanation keeps the score', async () => {
+    await renderQuiz('ox');
+    await answerAllQuestions();
+
+    await pressButton('Close');
+
+    expect(screen.queryByTestId('question-prompt')).toBeNull();
+    expect((await readStoredDocuments()).topicProgress[0]?.oxBest).toBe(100);
   });
 
   test('leaving in the middle records nothing', async () => {

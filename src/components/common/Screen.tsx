@@ -76,7 +76,7 @@ export function Screen(props: ScreenLayoutProps) {
           <View style={[styles.footer, column, { paddingBottom: bottomPadding }]}>{footer}</View>
         )}
       </View>
-      <View style={styles.overlay}>{props.overlay}</View>
+      <View style={styles.overlay}>{isContentMounted && props.overlay}</View>
     </View>
   );
 }

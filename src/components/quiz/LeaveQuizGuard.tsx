@@ -10,29 +10,24 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
 interface LeaveQuizGuardProps {
-  hasAnswers: boolean;
+  hasUnsavedAnswers: boolean;
   onDialogChange?: (isOpen: boolean) => void;
 }
 
 /** Asks before Close, Back or the back swipe discards the answers of an unfinished quiz. */
-export function LeaveQuizGuard({ hasAnswers, onDialogChange }: LeaveQuizGuardProps) {
+export function LeaveQuizGuard({ hasUnsavedAnswers, onDialogChange }: LeaveQuizGuardProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const route = useRoute();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasAnswers, ({ data: { action } }) => {
-    // A finished quiz replaces itself with its result.
-    if (action.type === 'REPLACE') {
-      navigation.dispatch(action);
-    } else {
-      // A screen above can also close the quiz, and iOS shows no modal of a covered screen.
-      if (!navigation.isFocused()) {
-        navigation.dispatch(StackActions.popTo(route.name, route.params));
-      }
-      setPendingAction(action);
-      onDialogChange?.(true);
+  usePreventRemove(hasUnsavedAnswers, ({ data: { action } }) => {
+    // A screen above can also close the quiz, and iOS shows no modal of a covered screen.
+    if (!navigation.isFocused()) {
+      navigation.dispatch(StackActions.popTo(route.name, route.params));
     }
+    setPendingAction(action);
+    onDialogChange?.(true);
   });
 
   function closeDialog() {

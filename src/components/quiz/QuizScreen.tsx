@@ -17,19 +17,25 @@ export function QuizScreen({ route, navigation }: ScreenProps<'Quiz'>) {
   const { recordAttempt } = useQuizRecording();
   const quiz = useQuizSession({
     drawQuestions: () => drawTopicQuestions(QUIZ_QUESTIONS, route.params, shuffle),
-    onFinish(session) {
-      const outcomes = getOutcomes(session);
-      const score = getQuizScore(outcomes);
+    // The score is saved even when the child leaves during the last explanation.
+    onLastAnswer(session) {
+      const score = getQuizScore(getOutcomes(session));
       updateProgress(progress => applyQuizScore(progress, type, score));
       recordAttempt(session, { topicId, type, score });
-      navigation.replace('QuizResult', { topicId, type, outcomes });
     },
+    onFinish: session =>
+      navigation.replace('QuizResult', { topicId, type, outcomes: getOutcomes(session) }),
   });
+  const { answers, questions } = quiz.session;
 
   return (
     <QuestionScreen
       quiz={quiz}
-      overlay={<LeaveQuizGuard hasAnswers={quiz.session.answers.length > 0} />}
+      overlay={
+        <LeaveQuizGuard
+          hasUnsavedAnswers={answers.length > 0 && answers.length < questions.length}
+        />
+      }
     />
   );
 }

@@ -102,7 +102,7 @@ export function QuizGameRound({ onRestart, onFinish }: QuizGameRoundProps) {
           <PauseDialog onResume={() => setIsPaused(false)} onRetry={onRestart} />
         ) : (
           <LeaveQuizGuard
-            hasAnswers={quiz.session.answers.length > 0}
+            hasUnsavedAnswers={quiz.session.answers.length > 0}
             onDialogChange={handleLeaveDialogChange}
           />
         )
