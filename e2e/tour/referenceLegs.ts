@@ -45,7 +45,7 @@ export const tourParentSettings: TourLeg = async ({ page, t, open, press, reach 
   await reach('parent-licenses');
 };
 
-export const tourDownloadFaults: TourLeg = async ({ page, t, open, reach }) => {
+export const tourDownloadFaults: TourLeg = async ({ page, t, open, press, reach }) => {
   const expectedTexts = {
     offline: t('packs.advice.offline'),
     corrupt: t('packs.advice.damaged'),
@@ -53,9 +53,13 @@ export const tourDownloadFaults: TourLeg = async ({ page, t, open, reach }) => {
     slow: t('packs.status.downloading', { size: '#' }).split('#')[0]!,
   } as const;
   for (const fault of Object.keys(expectedTexts) as (keyof typeof expectedTexts)[]) {
-    await open({ name: 'Download' });
+    await open();
     await page.evaluate(name => window.packTools.setFault(name, true), fault);
-    await page.getByTestId('pack-download-pack-1').click();
+    await press(t('home.download'));
+    // Low storage disables the button as soon as the screen opens.
+    if (fault !== 'lowStorage') {
+      await page.getByTestId('pack-download-pack-1').click();
+    }
     await expect(page.getByText(expectedTexts[fault]).first()).toBeVisible();
     await reach(`download-${fault}`);
   }
