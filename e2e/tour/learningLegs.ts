@@ -5,7 +5,7 @@ import { TOPICS } from '../../src/content/topics';
 import { FIXTURE_PROGRESS } from '../../test/fixtureProgress';
 import { downloadPack } from '../support/downloadPack';
 import { answerQuestion } from '../support/quiz';
-import { getVideo, scrubTo } from '../support/video';
+import { getVideo, scrubTo, waitForPosition } from '../support/video';
 import type { TourLeg } from './tourContext';
 
 export const tourLessons: TourLeg = async ({ page, t, open, press, reach }) => {
@@ -32,6 +32,8 @@ export const tourLessons: TourLeg = async ({ page, t, open, press, reach }) => {
   await press(t('common.learnMore'));
   await reach('topic-learn-more');
   await open({ name: 'LessonChapter', params: { topicId: 't1', chapterIndex: 3 } });
+  // Replacing the source below would reject a play request that is still pending.
+  await waitForPosition(page, getVideoTimeline('t1').chapters[3]!.startSec + 0.2);
   await reach('lesson-chapter');
   await getVideo(page).evaluate((video: HTMLVideoElement) => (video.src = 'data:video/mp4,'));
   await expect(page.getByText(t('player.damaged'))).toBeVisible();
